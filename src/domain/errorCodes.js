@@ -1,0 +1,28 @@
+export const ErrorCode = {
+  UNEXPECTED: 'unexpected',
+
+  DATABASE_CORRUPT: 'databaseCorrupt',
+  DATABASE_TOO_NEW: 'databaseTooNew',
+
+  RECORD_NOT_FOUND: 'recordNotFound',
+  INVALID_FIELD: 'invalidField',
+  ROOT_NOT_DELETABLE: 'rootNotDeletable',
+
+  CYCLE: 'cycle',
+  ROOT_AS_CHILD: 'rootAsChild',
+  CROSS_QUESTION_LINK: 'crossQuestionLink',
+  DUPLICATE_LINK: 'duplicateLink',
+};
+
+/** An expected failure. The UI selects its text by `code` and `details`. */
+export class AppError extends Error {
+  constructor(code, message, details = {}) {
+    super(message);
+    this.name = 'AppError';
+    this.code = code;
+    this.details = details;
+  }
+}
+
+export const getErrorCode = error =>
+  error instanceof AppError ? error.code : ErrorCode.UNEXPECTED;
