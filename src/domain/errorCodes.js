@@ -12,6 +12,8 @@ export const ErrorCode = {
   ROOT_AS_CHILD: 'rootAsChild',
   CROSS_QUESTION_LINK: 'crossQuestionLink',
   DUPLICATE_LINK: 'duplicateLink',
+
+  FILE_TOO_LARGE: 'fileTooLarge',
 };
 
 /** An expected failure. The UI selects its text by `code` and `details`. */
