@@ -14,6 +14,16 @@ export const ErrorCode = {
   DUPLICATE_LINK: 'duplicateLink',
 
   FILE_TOO_LARGE: 'fileTooLarge',
+
+  BACKUP_TOO_LARGE: 'backupTooLarge',
+  BACKUP_EMPTY: 'backupEmpty',
+  BACKUP_TRUNCATED: 'backupTruncated',
+  BACKUP_NOT_UTF8: 'backupNotUtf8',
+  BACKUP_TOO_NEW: 'backupTooNew',
+  NOT_A_BACKUP: 'notABackup',
+  DUPLICATE_ID: 'duplicateId',
+  DANGLING_REFERENCE: 'danglingReference',
+  MISSING_ROOT: 'missingRoot',
 };
 
 /** An expected failure. The UI selects its text by `code` and `details`. */

@@ -1,0 +1,101 @@
+import {compareStrings} from 'utils/collections';
+import {createBackupError, createRecordError} from './backupErrors';
+import {
+  BACKUP_FORMAT,
+  BACKUP_VERSION,
+  REPLACEMENT_CHARACTER,
+} from './backupFormat';
+import {assertIntegrity} from './backupIntegrity';
+import {getRecordKey, mapCollections} from './backupRecordSets';
+import {envelopeSchema, RECORD_SCHEMAS} from './backupSchemas';
+import {ErrorCode} from './errorCodes';
+
+const JSON_OBJECT_START_PATTERN = /^\{\s*("|$)/;
+// The opening brace of a UTF-16 file, as a UTF-8 decoder returns it.
+const UTF16_OBJECT_START_PATTERN = /^\uFFFD*\0?\{\0/;
+
+const getSyntaxErrorCode = json => {
+  if (json === '') {
+    return ErrorCode.BACKUP_EMPTY;
+  }
+  if (UTF16_OBJECT_START_PATTERN.test(json)) {
+    return ErrorCode.BACKUP_NOT_UTF8;
+  }
+  return JSON_OBJECT_START_PATTERN.test(json)
+    ? ErrorCode.BACKUP_TRUNCATED
+    : ErrorCode.NOT_A_BACKUP;
+};
+
+const parseJson = text => {
+  // trim() also removes a byte-order mark.
+  const json = text.trim();
+  try {
+    return JSON.parse(json);
+  } catch (error) {
+    throw createBackupError(getSyntaxErrorCode(json), error.message);
+  }
+};
+
+const parseEnvelope = text => {
+  const value = parseJson(text);
+  if (value?.format !== BACKUP_FORMAT) {
+    throw createBackupError(
+      ErrorCode.NOT_A_BACKUP,
+      `"format" is not "${BACKUP_FORMAT}"`,
+    );
+  }
+  if (Number.isFinite(value.version) && value.version > BACKUP_VERSION) {
+    throw createBackupError(
+      ErrorCode.BACKUP_TOO_NEW,
+      `Version ${value.version} is newer than ${BACKUP_VERSION}`,
+    );
+  }
+  if (text.includes(REPLACEMENT_CHARACTER)) {
+    throw createBackupError(
+      ErrorCode.BACKUP_NOT_UTF8,
+      'The file contains bytes that are invalid in UTF-8',
+    );
+  }
+  const result = envelopeSchema.safeParse(value);
+  if (!result.success) {
+    const [field] = result.error.issues[0].path;
+    throw createBackupError(
+      ErrorCode.INVALID_FIELD,
+      `Invalid value at "${field}"`,
+      {field},
+    );
+  }
+  return result.data;
+};
+
+const parseCollection = (envelope, collectionName) =>
+  envelope[collectionName].map(record => {
+    const result = RECORD_SCHEMAS[collectionName].safeParse(record);
+    if (!result.success) {
+      throw createRecordError(ErrorCode.INVALID_FIELD, {
+        records: envelope,
+        collectionName,
+        record,
+        field: result.error.issues[0].path[0],
+      });
+    }
+    return result.data;
+  });
+
+const sortByKey = records =>
+  mapCollections(name =>
+    records[name].sort((left, right) =>
+      compareStrings(getRecordKey(left), getRecordKey(right)),
+    ),
+  );
+
+/**
+ * Returns `{exportedAt, records}`, with each collection sorted by id, or throws
+ * an AppError for the first defect. docs/backup-format.md lists the codes.
+ */
+export const parseBackup = text => {
+  const envelope = parseEnvelope(text);
+  const records = mapCollections(name => parseCollection(envelope, name));
+  assertIntegrity(records);
+  return {exportedAt: envelope.exportedAt, records: sortByKey(records)};
+};

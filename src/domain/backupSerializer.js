@@ -1,0 +1,71 @@
+/* global TextEncoder */
+import {
+  BACKUP_FORMAT,
+  BACKUP_VERSION,
+  MAX_BACKUP_BYTE_COUNT,
+  REPLACEMENT_CHARACTER,
+} from './backupFormat';
+import {COLLECTION_NAMES} from './backupRecordSets';
+import {RECORD_KEYS} from './backupSchemas';
+import {AppError, ErrorCode} from './errorCodes';
+
+const CHUNK_LENGTH = 1000 * 1000;
+
+/** Returns one line of JSON with only the format's keys, in a fixed order. */
+export const serializeRecord = (collectionName, record) =>
+  JSON.stringify(record, RECORD_KEYS[collectionName]).replaceAll(
+    REPLACEMENT_CHARACTER,
+    '\\ufffd',
+  );
+
+/** Joins appended text into chunks and enforces MAX_BACKUP_BYTE_COUNT. */
+const createChunkWriter = () => {
+  const chunks = [];
+  let byteCount = 0;
+  let pendingText = '';
+
+  const flushText = () => {
+    byteCount += new TextEncoder().encode(pendingText).length;
+    if (byteCount > MAX_BACKUP_BYTE_COUNT) {
+      throw new AppError(
+        ErrorCode.BACKUP_TOO_LARGE,
+        `The backup exceeds ${MAX_BACKUP_BYTE_COUNT} bytes`,
+      );
+    }
+    chunks.push(pendingText);
+    pendingText = '';
+  };
+
+  return {
+    appendText: text => {
+      if (pendingText.length >= CHUNK_LENGTH) {
+        flushText();
+      }
+      pendingText += text;
+    },
+    finishChunks: () => {
+      flushText();
+      return chunks;
+    },
+  };
+};
+
+/**
+ * Returns the file's text as chunks of about 1 MB. No chunk splits a record,
+ * so each can be encoded separately. `exportedAt` is an ISO timestamp.
+ */
+export const serializeBackup = (records, exportedAt) => {
+  const {appendText, finishChunks} = createChunkWriter();
+  appendText(`{\n"format": "${BACKUP_FORMAT}"`);
+  appendText(`,\n"version": ${BACKUP_VERSION}`);
+  appendText(`,\n"exportedAt": ${JSON.stringify(exportedAt)}`);
+  COLLECTION_NAMES.forEach(name => {
+    appendText(`,\n"${name}": [`);
+    records[name].forEach((record, index) =>
+      appendText(`${index === 0 ? '' : ','}\n${serializeRecord(name, record)}`),
+    );
+    appendText('\n]');
+  });
+  appendText('\n}\n');
+  return finishChunks();
+};
