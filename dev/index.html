@@ -1,0 +1,50 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <meta name="color-scheme" content="light dark" />
+    <title>Weighpoint</title>
+    <link rel="icon" href="data:," />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      #root:has(> iframe) {
+        background: light-dark(#dde0e5, #000);
+      }
+      iframe {
+        width: 390px;
+        height: min(844px, 100% - 32px);
+        margin: auto;
+        border: 0;
+        border-radius: 20px;
+        box-shadow: 0 0 0 1px #8884;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+    <script>
+      // On a desktop the app runs in a phone-sized iframe, which also confines
+      // its modals and determines its window dimensions.
+      if (matchMedia('(min-width: 600px) and (min-height: 500px)').matches) {
+        const frame = document.createElement('iframe');
+        frame.title = 'Weighpoint';
+        frame.src = `/frame${location.search}`;
+        document.getElementById('root').append(frame);
+      } else {
+        const script = document.createElement('script');
+        script.src = '%BUNDLE_PATH%';
+        document.body.append(script);
+      }
+    </script>
+  </body>
+</html>
