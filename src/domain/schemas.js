@@ -71,6 +71,8 @@ export const reviewFieldsSchema = z.object({
   reviewNotes: createOptionalText(MAX_LENGTHS.reviewNotes),
 });
 
+export const settingSchema = z.object({key: z.string(), value: z.string()});
+
 /** Returns the cleaned `value`, or throws an INVALID_FIELD AppError. */
 export const parseFields = (schema, value) => {
   const result = schema.safeParse(value);
