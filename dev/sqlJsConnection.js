@@ -9,9 +9,6 @@ const createRow = (columns, values) => {
 /**
  * Returns a data store connection on sql.js. `openDatabase()` returns a sql.js
  * Database, or a promise of one, and is called on each `open()`.
- *
- * `Database.export()` resets the connection's pragmas: a caller that exports
- * must set `PRAGMA foreign_keys = ON` again before the next write.
  */
 export const createSqlJsConnection = ({openDatabase}) => {
   let database = null;

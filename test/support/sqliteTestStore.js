@@ -1,6 +1,7 @@
 import initSqlJs from 'sql.js';
 import {createSqliteDataStore} from 'services/database/sqliteDataStore';
 import {createSqlJsConnection} from '../../dev/sqlJsConnection';
+import {createFaultyConnection} from './faultyConnection';
 
 /**
  * Returns an unopened sql.js connection to an in-memory file with the contents
@@ -18,16 +19,10 @@ export const createTestConnection = (bytes = new Uint8Array()) => {
     },
   });
 
-  const exportBytes = () => {
-    if (database) {
-      fileBytes = database.export();
-      database.exec('PRAGMA foreign_keys = ON');
-    }
-    return fileBytes;
-  };
+  const exportBytes = () => database?.export() ?? fileBytes;
 
   const close = async () => {
-    exportBytes();
+    fileBytes = exportBytes();
     database = null;
     await connection.close();
   };
@@ -37,10 +32,11 @@ export const createTestConnection = (bytes = new Uint8Array()) => {
 
 /**
  * Returns `{dataStore, connection}`, unopened. `options` are `bytes` and the
- * `createId` and `getCurrentTime` of `createSqliteDataStore`.
+ * `createId` and `getCurrentTime` of `createSqliteDataStore`. The connection
+ * also has the `statements` and `failStatement` of `createFaultyConnection`.
  */
 export const createSqliteTestStore = ({bytes, ...options} = {}) => {
-  const connection = createTestConnection(bytes);
+  const connection = createFaultyConnection(createTestConnection(bytes));
   const dataStore = createSqliteDataStore({connection, ...options});
   return {dataStore, connection};
 };
