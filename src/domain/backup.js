@@ -1,6 +1,7 @@
 export {
   BACKUP_MIME_TYPE,
   getBackupFileName,
+  getQuestionBackupFileName,
   MAX_BACKUP_BYTE_COUNT,
 } from './backupFormat';
 export {parseBackup} from './backupParser';

@@ -13,3 +13,7 @@ export const REPLACEMENT_CHARACTER = '\uFFFD';
 
 export const getBackupFileName = date =>
   `weighpoint-${formatLocalDate(date)}.json`;
+
+/** Differs from the library's file name, so that it never replaces that file. */
+export const getQuestionBackupFileName = date =>
+  `weighpoint-question-${formatLocalDate(date)}.json`;

@@ -23,14 +23,24 @@ export const sumContributors = contributors => {
   return {forTotal, againstTotal, net: forTotal - againstTotal, contributors};
 };
 
+export const toContributor = ({link, point}) => ({
+  pointId: point.id,
+  kind: link.kind,
+  importance: point.importance,
+});
+
 /** Returns the balance of the direct children of `pointId`. */
 export const computeBalance = (argumentMap, pointId) =>
+  sumContributors(listReasons(argumentMap, pointId).map(toContributor));
+
+/** Returns `balance` with an importance of 0 for each of `excludedPointIds`. */
+export const excludeContributors = (balance, excludedPointIds) =>
   sumContributors(
-    listReasons(argumentMap, pointId).map(({link, point}) => ({
-      pointId: point.id,
-      kind: link.kind,
-      importance: point.importance,
-    })),
+    balance.contributors.map(contributor =>
+      excludedPointIds.has(contributor.pointId)
+        ? {...contributor, importance: 0}
+        : contributor,
+    ),
   );
 
 export const getBalanceLabel = ({forTotal, againstTotal}) => {

@@ -1,5 +1,5 @@
 import {buildOutline} from 'domain/outline';
-import {outlineLabels} from 'localization/outlineLabels';
+import strings from 'localization/en';
 import {
   buildArgumentMap,
   buildChainMap,
@@ -10,7 +10,7 @@ import {
 import {buildWasherMap, EXPORTED_AT} from './backupFixtures';
 
 // The real label depends on the locale and time zone of the machine.
-const labels = {...outlineLabels, formatDecided: () => 'Decided'};
+const labels = {...strings.outline, formatDecided: () => 'Decided'};
 
 const listOutlineLines = (argumentMap, includeNotes = false) =>
   buildOutline(argumentMap, {includeNotes, labels}).split('\n');
@@ -92,7 +92,7 @@ test("adds the root's text when it differs from the title", () => {
 test('dates the decision', () => {
   const argumentMap = buildArgumentMap({decision: {decidedAt: EXPORTED_AT}});
 
-  expect(buildOutline(argumentMap, {labels: outlineLabels})).toMatch(
+  expect(buildOutline(argumentMap, {labels: strings.outline})).toMatch(
     /^Decided .*2026.*: A choice$/m,
   );
 });

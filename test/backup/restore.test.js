@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import {buildRestoreRecords, parseBackup, planRestore} from 'domain/backup';
 import {buildOutline} from 'domain/outline';
 import {createRecordSet} from 'domain/records';
-import {outlineLabels} from 'localization/outlineLabels';
+import strings from 'localization/en';
 import {buildArgumentMap, buildRecordSet} from '../support/builders';
 import {readAllRecords} from '../support/recordSets';
 import {createIdSequence} from '../support/sequences';
@@ -50,7 +50,7 @@ const readLibraryState = async dataStore => ({
 const readContent = async (dataStore, questionId) =>
   buildOutline(await dataStore.getArgumentMap(questionId), {
     includeNotes: true,
-    labels: outlineLabels,
+    labels: strings.outline,
   }).replace(/.*/, '');
 
 test('restores a random library with equal records, search results and counts', async () => {

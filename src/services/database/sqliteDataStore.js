@@ -1,4 +1,4 @@
-import uuid from 'react-native-uuid';
+import {createId as createUuid} from 'utils/createId';
 import {createDatabase} from './database';
 import {exportRecords, getArgumentMap} from './recordReads';
 import {searchPoints} from './search';
@@ -31,7 +31,7 @@ import {
  */
 export const createSqliteDataStore = ({
   connection,
-  createId = () => uuid.v4(),
+  createId = createUuid,
   getCurrentTime = () => new Date().toISOString(),
 }) => {
   const database = createDatabase(connection);
