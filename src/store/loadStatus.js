@@ -1,0 +1,7 @@
+export const LoadStatus = {
+  IDLE: 'idle',
+  LOADING: 'loading',
+  LOADED: 'loaded',
+  NOT_FOUND: 'notFound',
+  ERROR: 'error',
+};

@@ -1,0 +1,1 @@
+export const selectStartup = state => state.startup;

@@ -1,0 +1,1 @@
+export const selectUndoOffer = state => state.undo.offer;
