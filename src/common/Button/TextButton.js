@@ -1,0 +1,32 @@
+import AppText from 'common/AppText/AppText';
+import Icon from 'common/Icon/Icon';
+import Touchable from 'common/Touchable/Touchable';
+import useStyles from './styles';
+
+const TextButton = ({
+  title,
+  label = title,
+  icon,
+  variant = 'label',
+  color = 'accent',
+  disabled = false,
+  style,
+  onPress,
+}) => {
+  const styles = useStyles();
+  const contentColor = disabled ? 'textMuted' : color;
+  return (
+    <Touchable
+      label={label}
+      disabled={disabled}
+      style={[styles.textButton, style]}
+      onPress={onPress}>
+      {icon && <Icon name={icon} size="small" color={contentColor} />}
+      <AppText variant={variant} color={contentColor}>
+        {title}
+      </AppText>
+    </Touchable>
+  );
+};
+
+export default TextButton;

@@ -1,0 +1,22 @@
+import {spacing} from 'theme/metrics';
+import {createStylesHook} from 'theme/useTheme';
+
+export default createStylesHook(() => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: spacing.xs + spacing.xxs,
+  },
+  leadingButton: {marginLeft: -spacing.md, marginRight: spacing.xs},
+  trailingButton: {marginRight: -spacing.md},
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+  },
+  titles: {flexGrow: 1, flexShrink: 1},
+  truncatedTitles: {flex: 1},
+}));

@@ -1,0 +1,32 @@
+import {useEffect, useState} from 'react';
+import {ActivityIndicator, View} from 'react-native';
+import strings from 'localization/en';
+import {useTheme} from 'theme/useTheme';
+import useStyles from './styles';
+
+// Most reads finish sooner, and a spinner for them would only flicker.
+const SPINNER_DELAY = 250;
+
+const LoadingView = ({label = strings.common.loading}) => {
+  const {colors} = useTheme();
+  const styles = useStyles();
+  const [isSpinnerVisible, setIsSpinnerVisible] = useState(false);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(
+      () => setIsSpinnerVisible(true),
+      SPINNER_DELAY,
+    );
+    return () => clearTimeout(timeoutId);
+  }, []);
+
+  return (
+    <View accessible role="progressbar" aria-label={label} style={styles.state}>
+      {isSpinnerVisible && (
+        <ActivityIndicator aria-hidden size="large" color={colors.accent} />
+      )}
+    </View>
+  );
+};
+
+export default LoadingView;

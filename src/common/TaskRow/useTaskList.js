@@ -1,0 +1,106 @@
+import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
+import {TaskStatus} from 'domain/records';
+import {isTaskOpen, listTasks} from 'domain/tasks';
+import useScreenNavigation from 'hooks/useScreenNavigation';
+import useWriteRequest from 'hooks/useWriteRequest';
+import strings from 'localization/en';
+import {ROUTE_POINT_EDITOR, ROUTE_TASK_EDITOR} from 'navigation/routes';
+import {indexById} from 'utils/collections';
+import {showToast} from 'utils/toast';
+
+const REORDER_DELAY = 500;
+
+/** Returns a function that offers to record a completed task's finding. */
+const useUpdatePointToast = () => {
+  const {openScreen} = useScreenNavigation();
+  const hideToastRef = useRef(null);
+  useFocusEffect(useCallback(() => () => hideToastRef.current?.(), []));
+
+  return useCallback(
+    ({questionId, pointId}) => {
+      hideToastRef.current = showToast({
+        message: strings.tasks.completed,
+        action: {
+          label: strings.tasks.updatePoint,
+          onPress: () =>
+            openScreen(ROUTE_POINT_EDITOR, {
+              questionId,
+              pointId,
+              focusedField: 'notes',
+            }),
+        },
+      });
+    },
+    [openScreen],
+  );
+};
+
+/**
+ * Returns the `tasks` that match `filter`, in order, and the TaskRow handlers.
+ *
+ * A toggled task keeps its position for REORDER_DELAY and ignores another
+ * toggle, so a double tap neither reverts it nor reaches the next task.
+ */
+const useTaskList = (tasks, filter) => {
+  const {openScreen} = useScreenNavigation();
+  const write = useWriteRequest();
+  const showUpdatePointToast = useUpdatePointToast();
+  const [tasksBeforeToggle, setTasksBeforeToggle] = useState([]);
+  const lastToggledIdRef = useRef(null);
+
+  useEffect(() => {
+    if (tasksBeforeToggle.length === 0) {
+      return undefined;
+    }
+    const timeoutId = setTimeout(() => {
+      lastToggledIdRef.current = null;
+      setTasksBeforeToggle([]);
+    }, REORDER_DELAY);
+    return () => clearTimeout(timeoutId);
+  }, [tasksBeforeToggle]);
+
+  const listedTasks = useMemo(() => {
+    const currentById = indexById(tasks);
+    const previousById = indexById(tasksBeforeToggle);
+    const orderedTasks = listTasks(
+      tasks.map(task => previousById.get(task.id) ?? task),
+      filter,
+    );
+    return orderedTasks.map(task => currentById.get(task.id));
+  }, [tasks, tasksBeforeToggle, filter]);
+
+  const toggleTask = useCallback(
+    async task => {
+      if (lastToggledIdRef.current === task.id) {
+        return;
+      }
+      lastToggledIdRef.current = task.id;
+      setTasksBeforeToggle(previousTasks => [task, ...previousTasks]);
+      const result = await write('setTaskStatus', {
+        questionId: task.questionId,
+        taskId: task.id,
+        status: isTaskOpen(task) ? TaskStatus.DONE : TaskStatus.OPEN,
+      });
+      if (!result) {
+        lastToggledIdRef.current = null;
+      } else if (isTaskOpen(task) && task.pointId) {
+        showUpdatePointToast(task);
+      }
+    },
+    [write, showUpdatePointToast],
+  );
+
+  const openTask = useCallback(
+    task =>
+      openScreen(ROUTE_TASK_EDITOR, {
+        questionId: task.questionId,
+        taskId: task.id,
+      }),
+    [openScreen],
+  );
+
+  return {listedTasks, toggleTask, openTask};
+};
+
+export default useTaskList;
