@@ -14,6 +14,11 @@
         margin: 0;
         overflow: hidden;
       }
+      /* Phones draw no focus ring around text inputs. */
+      input,
+      textarea {
+        outline: none;
+      }
       #root {
         display: flex;
       }

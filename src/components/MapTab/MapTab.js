@@ -1,0 +1,107 @@
+import {useCallback, useMemo, useState} from 'react';
+import {View} from 'react-native';
+import {useSelector} from 'react-redux';
+import AppText from 'common/AppText/AppText';
+import Chip from 'common/Chip/Chip';
+import List from 'common/List/List';
+import Details from 'common/ListRow/Details';
+import useReasonMenu from 'common/Menu/useReasonMenu';
+import ReasonButtons from 'common/ReasonButtons/ReasonButtons';
+import ContentColumn from 'common/Screen/ContentColumn';
+import StateView from 'common/StateView/StateView';
+import {buildMapRows} from 'domain/mapRows';
+import useScreenNavigation from 'hooks/useScreenNavigation';
+import strings from 'localization/en';
+import {formatNumber} from 'localization/formats';
+import {ROUTE_POINT_DETAIL} from 'navigation/routes';
+import {selectPointGraph} from 'store/question/questionSelectors';
+import {toggleSetValue} from 'utils/collections';
+import MapRow from './MapRow';
+import RootCard from './RootCard';
+import useStyles from './styles';
+import useIndentWidth from './useIndentWidth';
+
+const UNATTACHED_HEADER_KEY = 'unattachedHeader';
+
+// The root's row is drawn by RootCard, above the list's items.
+const buildListItems = (pointGraph, collapsedPointIds) => {
+  const {treeRows, unattachedRows} = buildMapRows(
+    pointGraph,
+    collapsedPointIds,
+  );
+  const reasonRows = treeRows.slice(1);
+  if (unattachedRows.length === 0) {
+    return reasonRows;
+  }
+  const pointCount = unattachedRows.filter(row => row.level === 0).length;
+  return reasonRows.concat(
+    {key: UNATTACHED_HEADER_KEY, pointCount},
+    unattachedRows,
+  );
+};
+
+const MapTab = () => {
+  const styles = useStyles();
+  const {openScreen} = useScreenNavigation();
+  const openReasonMenu = useReasonMenu();
+  const indentWidth = useIndentWidth();
+  const pointGraph = useSelector(selectPointGraph);
+  const {id: questionId, rootPointId} = pointGraph.question;
+  const [collapsedPointIds, setCollapsedPointIds] = useState(() => new Set());
+  const items = useMemo(
+    () => buildListItems(pointGraph, collapsedPointIds),
+    [pointGraph, collapsedPointIds],
+  );
+
+  const openPoint = useCallback(
+    pointId => openScreen(ROUTE_POINT_DETAIL, {questionId, pointId}),
+    [openScreen, questionId],
+  );
+
+  const toggleCollapsed = useCallback(
+    pointId =>
+      setCollapsedPointIds(pointIds => toggleSetValue(pointIds, pointId)),
+    [],
+  );
+
+  const renderItem = ({item}) =>
+    item.key === UNATTACHED_HEADER_KEY ? (
+      <Details style={styles.unattachedHeader}>
+        <AppText role="heading" variant="row">
+          {strings.kinds.unattached}
+        </AppText>
+        <Chip text={formatNumber(item.pointCount)} />
+      </Details>
+    ) : (
+      <MapRow
+        row={item}
+        indentWidth={indentWidth}
+        onOpen={openPoint}
+        onOpenMenu={openReasonMenu}
+        onToggleCollapsed={toggleCollapsed}
+      />
+    );
+
+  return (
+    <View style={styles.tab}>
+      <List
+        data={items}
+        renderItem={renderItem}
+        ListHeaderComponent={
+          <RootCard pointGraph={pointGraph} onOpen={openPoint} />
+        }
+        ListEmptyComponent={
+          <StateView
+            title={strings.map.emptyTitle}
+            message={strings.map.emptyMessage}
+          />
+        }
+      />
+      <ContentColumn style={styles.buttons}>
+        <ReasonButtons questionId={questionId} pointId={rootPointId} />
+      </ContentColumn>
+    </View>
+  );
+};
+
+export default MapTab;

@@ -1,0 +1,53 @@
+import {useWindowDimensions} from 'react-native';
+import AppText from 'common/AppText/AppText';
+import Icon from 'common/Icon/Icon';
+import BottomBar from 'common/Screen/BottomBar';
+import Touchable from 'common/Touchable/Touchable';
+import strings from 'localization/en';
+import {ROUTE_ACTIONS_TAB, ROUTE_MAP_TAB} from 'navigation/routes';
+import useStyles from './styles';
+
+const TABS = {
+  [ROUTE_MAP_TAB]: {icon: 'file-tree', title: strings.question.mapTab},
+  [ROUTE_ACTIONS_TAB]: {
+    icon: 'checkbox-marked-circle-outline',
+    title: strings.question.actionsTab,
+  },
+};
+
+// In a shorter window the icon sits beside its title.
+const MIN_HEIGHT_FOR_STACKED_TABS = 600;
+
+/** Replaces the default tab bar, whose fixed height cuts off large text. */
+const TabBar = ({state, navigation}) => {
+  const styles = useStyles();
+  const isStacked = useWindowDimensions().height >= MIN_HEIGHT_FOR_STACKED_TABS;
+  return (
+    <BottomBar role="tablist" style={styles.tabs}>
+      {state.routes.map((route, index) => {
+        const {icon, title} = TABS[route.name];
+        const isSelected = index === state.index;
+        const color = isSelected ? 'accent' : 'textMuted';
+        return (
+          <Touchable
+            key={route.key}
+            role="tab"
+            label={title}
+            aria-selected={isSelected}
+            style={[
+              styles.tab,
+              isStacked ? styles.stackedTab : styles.inlineTab,
+            ]}
+            onPress={() => navigation.navigate(route.name, route.params)}>
+            <Icon name={icon} size="large" color={color} />
+            <AppText variant="chip" color={color}>
+              {title}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </BottomBar>
+  );
+};
+
+export default TabBar;
