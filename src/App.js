@@ -13,7 +13,11 @@ import {ErrorBoundary, Startup} from 'components/index';
 import {AccessibilitySettingsProvider} from 'hooks/useAccessibilitySettings';
 import RootNavigator from 'navigation/RootNavigator';
 import {createAppStore} from 'store/createAppStore';
-import {useTheme} from 'theme/useTheme';
+import {ThemeProvider, useTheme} from 'theme/useTheme';
+
+const ThemedStatusBar = () => (
+  <StatusBar barStyle={useTheme().isDark ? 'light-content' : 'dark-content'} />
+);
 
 // Inside the error boundary, so that recovery starts from a new Redux store.
 const AppContent = ({dataStore, fileService}) => {
@@ -32,20 +36,19 @@ const AppContent = ({dataStore, fileService}) => {
 };
 
 /** `dataStore` is passed unopened, so that a failure to open can be retried. */
-const App = ({dataStore, fileService}) => {
-  const {isDark} = useTheme();
-  return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+const App = ({dataStore, fileService}) => (
+  <GestureHandlerRootView>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <ThemeProvider>
+        <ThemedStatusBar />
         <AccessibilitySettingsProvider>
           <ErrorBoundary>
             <AppContent dataStore={dataStore} fileService={fileService} />
           </ErrorBoundary>
         </AccessibilitySettingsProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
-  );
-};
+      </ThemeProvider>
+    </SafeAreaProvider>
+  </GestureHandlerRootView>
+);
 
 export default App;

@@ -1,4 +1,5 @@
 import {useMemo} from 'react';
+import {Keyboard} from 'react-native';
 import {
   CommonActions,
   StackActions,
@@ -23,6 +24,7 @@ const useScreenNavigation = () => {
   return useMemo(() => {
     const dispatch = action => {
       if (navigation.isFocused()) {
+        Keyboard.dismiss();
         navigation.dispatch(action);
       }
     };

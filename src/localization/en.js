@@ -128,6 +128,7 @@ const strings = {
     title: 'Questions',
     menu: 'More options',
     newQuestion: 'New question',
+    open: 'Open',
     emptyTitle: 'No questions yet',
     emptyMessage:
       'Write down a choice you face, then weigh what speaks for and against it.',

@@ -1,11 +1,20 @@
+import {createContext, useContext} from 'react';
 import {StyleSheet, useColorScheme} from 'react-native';
 import {darkColors, lightColors} from './colors';
 
 const lightTheme = {isDark: false, colors: lightColors};
 const darkTheme = {isDark: true, colors: darkColors};
 
-export const useTheme = () =>
-  useColorScheme() === 'dark' ? darkTheme : lightTheme;
+const ThemeContext = createContext(lightTheme);
+
+/** Follows the system's color scheme with one subscription for the whole app. */
+export const ThemeProvider = ({children}) => (
+  <ThemeContext value={useColorScheme() === 'dark' ? darkTheme : lightTheme}>
+    {children}
+  </ThemeContext>
+);
+
+export const useTheme = () => useContext(ThemeContext);
 
 /** Returns a hook for the style sheet that `getStyles(colors)` describes. */
 export const createStylesHook = getStyles => {

@@ -32,6 +32,7 @@ const OverlayFrame = ({style, onDismiss, children}) => {
         keyboardVerticalOffset={-insets.bottom}
         style={styles.frame}>
         <View
+          collapsable={false}
           style={[
             styles.frame,
             style,

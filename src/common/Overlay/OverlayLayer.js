@@ -51,7 +51,7 @@ const OverlayLayer = ({layer, isTop}) => {
     [progress, hasEntered, dismissRef],
   );
   return (
-    <View aria-hidden={!isTop} style={styles.layer}>
+    <View collapsable={false} aria-hidden={!isTop} style={styles.layer}>
       <LayerContext value={context}>
         <Component {...props} onClose={closeLayer} />
       </LayerContext>

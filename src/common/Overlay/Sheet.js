@@ -3,6 +3,7 @@ import {Animated, ScrollView, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import AppText from 'common/AppText/AppText';
 import IconButton from 'common/Button/IconButton';
+import useIsShortWindow from 'hooks/useIsShortWindow';
 import strings from 'localization/en';
 import OverlayFrame from './OverlayFrame';
 import {useOverlayLayer} from './OverlayLayer';
@@ -11,7 +12,8 @@ import useDragToDismiss from './useDragToDismiss';
 
 /**
  * A bottom sheet. Its content scrolls, unless `isFullHeight` is set for content
- * with its own list. `action` is an optional button beside the title.
+ * with its own list. `action` is an optional button that never scrolls away: it
+ * is below the content, or beside the title when the window is short.
  */
 const Sheet = ({
   title,
@@ -24,6 +26,7 @@ const Sheet = ({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const {height} = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   const {progress} = useOverlayLayer();
   const {panHandlers, dragOffset} = useDragToDismiss(onDismiss);
   const translateY = useMemo(
@@ -56,7 +59,7 @@ const Sheet = ({
               style={styles.sheetTitle}>
               {title}
             </AppText>
-            {action}
+            {isShortWindow && action}
             <IconButton
               icon="close"
               label={strings.common.close}
@@ -67,13 +70,17 @@ const Sheet = ({
         {isFullHeight ? (
           children
         ) : (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}>
-            <View style={[styles.sheetContent, {marginBottom: insets.bottom}]}>
+          <View style={[styles.sheetBody, {marginBottom: insets.bottom}]}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              contentContainerStyle={styles.sheetContent}>
               {children}
-            </View>
-          </ScrollView>
+            </ScrollView>
+            {action && !isShortWindow && (
+              <View style={styles.sheetAction}>{action}</View>
+            )}
+          </View>
         )}
       </Animated.View>
     </OverlayFrame>

@@ -39,10 +39,12 @@ export default createStylesHook(colors => ({
     paddingVertical: spacing.xs,
   },
   sheetTitle: {flex: 1},
+  sheetBody: {flexShrink: 1},
+  sheetAction: {paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.md},
   sheetContent: {
     gap: spacing.md,
     paddingHorizontal: SCREEN_MARGIN,
-    paddingBottom: spacing.lg,
+    paddingBottom: spacing.md,
   },
 
   dialogPosition: {

@@ -15,7 +15,7 @@ import {useTheme} from 'theme/useTheme';
 import useStyles from './styles';
 
 const ACCESSIBILITY_ACTIONS = [
-  {name: 'activate'},
+  {name: 'activate', label: strings.library.open},
   {name: 'rename', label: strings.question.rename},
   {name: 'delete', label: strings.common.delete},
 ];

@@ -92,6 +92,7 @@ const MapTab = () => {
         }
         ListEmptyComponent={
           <StateView
+            icon="scale-balance"
             title={strings.map.emptyTitle}
             message={strings.map.emptyMessage}
           />

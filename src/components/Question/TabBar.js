@@ -1,8 +1,8 @@
-import {useWindowDimensions} from 'react-native';
 import AppText from 'common/AppText/AppText';
 import Icon from 'common/Icon/Icon';
 import BottomBar from 'common/Screen/BottomBar';
 import Touchable from 'common/Touchable/Touchable';
+import useIsShortWindow from 'hooks/useIsShortWindow';
 import strings from 'localization/en';
 import {ROUTE_ACTIONS_TAB, ROUTE_MAP_TAB} from 'navigation/routes';
 import useStyles from './styles';
@@ -15,13 +15,10 @@ const TABS = {
   },
 };
 
-// In a shorter window the icon sits beside its title.
-const MIN_HEIGHT_FOR_STACKED_TABS = 600;
-
 /** Replaces the default tab bar, whose fixed height cuts off large text. */
 const TabBar = ({state, navigation}) => {
   const styles = useStyles();
-  const isStacked = useWindowDimensions().height >= MIN_HEIGHT_FOR_STACKED_TABS;
+  const isShortWindow = useIsShortWindow();
   return (
     <BottomBar role="tablist" style={styles.tabs}>
       {state.routes.map((route, index) => {
@@ -36,7 +33,7 @@ const TabBar = ({state, navigation}) => {
             aria-selected={isSelected}
             style={[
               styles.tab,
-              isStacked ? styles.stackedTab : styles.inlineTab,
+              isShortWindow ? styles.inlineTab : styles.stackedTab,
             ]}
             onPress={() => navigation.navigate(route.name, route.params)}>
             <Icon name={icon} size="large" color={color} />
