@@ -20,25 +20,51 @@ const rejectCall = () => Promise.reject(new Error('Injected fault'));
 const createRejectingMethod = code => () =>
   Promise.reject(new AppError(code, 'Injected fault'));
 
+const hangCall = () => new Promise(() => {});
+
+/** Returns a method that runs `firstMethod` once, then `laterMethod`. */
+const switchAfterFirstCall = (firstMethod, laterMethod) => {
+  let callCount = 0;
+  return (...parameters) => {
+    callCount += 1;
+    return (callCount === 1 ? firstMethod : laterMethod)(...parameters);
+  };
+};
+
 /** The faults written `EFFECT:METHOD`. Each maps a method to its replacement. */
 const METHOD_EFFECTS = {
   fail: () => rejectCall,
-  failOnce: method => {
-    let callCount = 0;
-    return (...parameters) => {
-      callCount += 1;
-      return callCount === 1 ? rejectCall() : method(...parameters);
-    };
-  },
-  hang: () => () => new Promise(() => {}),
+  failOnce: method => switchAfterFirstCall(rejectCall, method),
+  failAfterFirst: method => switchAfterFirstCall(method, rejectCall),
+  hang: () => hangCall,
+  hangAfterFirst: method => switchAfterFirstCall(method, hangCall),
 };
 
-/** The faults written as one word. Each replaces data store methods. */
-const DATA_STORE_FAULTS = {
-  corrupt: {open: createRejectingMethod(ErrorCode.DATABASE_CORRUPT)},
-  tooNew: {open: createRejectingMethod(ErrorCode.DATABASE_TOO_NEW)},
-  missing: {getArgumentMap: async () => null},
-  crash: {listQuestionSummaries: async () => [MALFORMED_SUMMARY]},
+const replaceMatchPointIds = searchPoints => async input => {
+  const page = await searchPoints(input);
+  const matches = page.matches.map(match => ({
+    ...match,
+    pointId: `deleted-${match.pointId}`,
+  }));
+  return {...page, matches};
+};
+
+/** The faults written as one word, as `[methodName, effect]`. */
+const NAMED_FAULTS = {
+  corrupt: ['open', () => createRejectingMethod(ErrorCode.DATABASE_CORRUPT)],
+  tooNew: ['open', () => createRejectingMethod(ErrorCode.DATABASE_TOO_NEW)],
+  missing: ['getArgumentMap', () => async () => null],
+  missingPoint: ['searchPoints', replaceMatchPointIds],
+  backupTooLarge: [
+    'saveTextFile',
+    () => createRejectingMethod(ErrorCode.BACKUP_TOO_LARGE),
+  ],
+  crash: ['listQuestionSummaries', () => async () => [MALFORMED_SUMMARY]],
+};
+
+const parseFault = fault => {
+  const [effectName, target] = fault.split(':');
+  return NAMED_FAULTS[fault] ?? [target, METHOD_EFFECTS[effectName]];
 };
 
 const replaceMethods = (service, methodNames, effect) => ({
@@ -51,14 +77,7 @@ const replaceMethods = (service, methodNames, effect) => ({
 });
 
 const injectFault = ({dataStore, fileService}, fault) => {
-  if (fault in DATA_STORE_FAULTS) {
-    return {
-      dataStore: {...dataStore, ...DATA_STORE_FAULTS[fault]},
-      fileService,
-    };
-  }
-  const [effectName, target] = fault.split(':');
-  const effect = METHOD_EFFECTS[effectName];
+  const [target, effect] = parseFault(fault);
   const methodNames =
     target === 'writes'
       ? Object.keys(dataStore).filter(name => WRITE_METHOD_PATTERN.test(name))

@@ -19,6 +19,10 @@
       textarea {
         outline: none;
       }
+      /* A multiline input grows with its text on a phone. */
+      textarea {
+        field-sizing: content;
+      }
       #root {
         display: flex;
       }

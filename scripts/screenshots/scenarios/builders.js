@@ -1,0 +1,107 @@
+const {
+  createQuestion,
+  openQuestion,
+  pressSave,
+} = require('../../support/appSteps');
+const {
+  CHAIN,
+  E_BIKE,
+  FORTY_REASONS,
+  FOUR_DAY_WEEK,
+  LISBON,
+  LONGEST_TEXT,
+  SIX_PARENTS,
+  TWELVE_LEVELS,
+  WASHER,
+} = require('../../support/datasetTexts');
+const {fillField, pressControl} = require('../../support/steps');
+
+const SAVE_FAILED = "Couldn't save, try again";
+
+const waitForSpinner = page =>
+  page.getByRole('progressbar').locator('svg').first().waitFor();
+
+/** Returns a function that describes a scenario on `dataset`. */
+const createBuilder =
+  (dataset, ...initialSteps) =>
+  (steps, expectedText, options) => ({
+    dataset,
+    steps: [...initialSteps, ...steps],
+    expectedText,
+    ...options,
+  });
+
+/** The builders for scenarios that start in the Library. */
+const inEmpty = createBuilder(null);
+const inSample = createBuilder('sample');
+const inSingle = createBuilder('single');
+const inExtreme = createBuilder('extreme');
+const inMany = createBuilder('many');
+
+/** The builders for scenarios that start on a question's map. */
+const inNewQuestion = createBuilder(null, createQuestion('Get a dog?'));
+const inWasher = createBuilder('sample', openQuestion(WASHER));
+const inLisbon = createBuilder('sample', openQuestion(LISBON));
+const inFourDayWeek = createBuilder('sample', openQuestion(FOUR_DAY_WEEK));
+const inEBike = createBuilder('single', openQuestion(E_BIKE));
+const inLongestText = createBuilder('extreme', openQuestion(LONGEST_TEXT));
+const inTwelveLevels = createBuilder('extreme', openQuestion(TWELVE_LEVELS));
+const inFortyReasons = createBuilder('extreme', openQuestion(FORTY_REASONS));
+const inSixParents = createBuilder('extreme', openQuestion(SIX_PARENTS));
+const inChain = createBuilder('chain', openQuestion(CHAIN));
+
+/**
+ * Returns the scenarios that every form has, named `${name}-STATE`. `steps`
+ * open the form, and `text` is valid input for the field `label`.
+ */
+const describeFormStates = (
+  name,
+  {buildScenario, steps, label, text, maxLength, requiredText},
+) => {
+  const buildFilled = (value, finalSteps, ...rest) =>
+    buildScenario([...steps, fillField(label, value), ...finalSteps], ...rest);
+  const excessiveText = 'Too long. '.repeat(maxLength / 10) + 'Three';
+  return {
+    [`${name}-keyboard`]: buildFilled(text, [], label, {hasKeyboard: true}),
+    ...(requiredText && {
+      [`${name}-required`]: buildFilled('', [pressSave], requiredText),
+    }),
+    [`${name}-too-long`]: buildFilled(
+      excessiveText,
+      [],
+      'characters too long',
+      {
+        hasKeyboard: true,
+      },
+    ),
+    [`${name}-write-error`]: buildFilled(text, [pressSave], SAVE_FAILED, {
+      fault: 'fail:writes',
+    }),
+    [`${name}-discard`]: buildFilled(
+      text,
+      [pressControl('Close')],
+      'Discard changes?',
+    ),
+  };
+};
+
+module.exports = {
+  describeFormStates,
+  inChain,
+  inEBike,
+  inEmpty,
+  inExtreme,
+  inFortyReasons,
+  inFourDayWeek,
+  inLisbon,
+  inLongestText,
+  inMany,
+  inNewQuestion,
+  inSample,
+  inSingle,
+  inSixParents,
+  inTwelveLevels,
+  inWasher,
+  SAVE_FAILED,
+  waitForSpinner,
+};
