@@ -1,5 +1,5 @@
 import {subDays} from 'date-fns/subDays';
-import {mergeRecordSets} from 'domain/backupRecordSets';
+import {mergeRecordSets} from 'domain/recordSets';
 import {formatLocalDate} from 'domain/decision';
 import {DEFAULT_IMPORTANCE, LinkKind, TaskStatus} from 'domain/records';
 

@@ -3,8 +3,8 @@ export {
   getBackupFileName,
   getQuestionBackupFileName,
   MAX_BACKUP_BYTE_COUNT,
-} from './backupFormat';
-export {parseBackup} from './backupParser';
-export {serializeBackup} from './backupSerializer';
-export {planRestore, RestoreStatus} from './restorePlan';
-export {buildRestoreRecords} from './restoreRecords';
+} from './backup/format';
+export {parseBackup} from './backup/parser';
+export {serializeBackup} from './backup/serializer';
+export {planRestore, RestoreStatus} from './backup/restorePlan';
+export {buildRestoreRecords} from './backup/restoreRecords';

@@ -40,6 +40,7 @@ describe('invalid fields', () => {
     ['a fractional importance', 'point', 'importance', 2.5],
     ['an importance as a string', 'point', 'importance', '3'],
     ['an empty id', 'point', 'id', ''],
+    ['a long id', 'point', 'id', 'x'.repeat(256)],
     ['a numeric id', 'point', 'id', 7],
     ['NUL in an id', 'point', 'id', 'root\0'],
     ['a lone surrogate in an id', 'point', 'id', 'root\uD800'],

@@ -1,5 +1,5 @@
 import {parseBackup} from 'domain/backup';
-import {COLLECTION_NAMES} from 'domain/backupRecordSets';
+import {COLLECTION_NAMES} from 'domain/recordSets';
 import {
   buildChainMap,
   buildDiamondChainMap,

@@ -39,7 +39,7 @@ const listPlanSteps = async (connection, operation) => {
 };
 
 const isTableScan = step =>
-  /^SCAN (question|point|link|task|decision)/.test(step);
+  /^SCAN (question|point|link|task|decision|contributor)/.test(step);
 
 describe('constraints', () => {
   test.each(VIOLATIONS)(

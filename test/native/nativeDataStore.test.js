@@ -1,5 +1,6 @@
 import {ErrorCode} from 'domain/errorCodes';
 import {createSqliteDataStore} from 'services/database/sqliteDataStore';
+import {buildRecordSet, buildWideMap} from '../support/builders';
 import {
   createAndroidConnection,
   failNextCall,
@@ -36,6 +37,23 @@ const createLongPoint = ({dataStore, question}) =>
 
 const exportAllRecords = ({dataStore}) =>
   dataStore.exportRecords({questionId: null});
+
+test('reads a contributor snapshot larger than the cursor window', async () => {
+  const reasonCount = 1200;
+  // 2,000 bytes per reason in UTF-8.
+  const argumentMap = buildWideMap(reasonCount, {text: '😀'.repeat(500)});
+  const {dataStore} = await createDataStore();
+  await dataStore.open();
+  await dataStore.importRecords({records: buildRecordSet(argumentMap)});
+  await dataStore.saveDecision({
+    questionId: argumentMap.question.id,
+    fields: {choice: 'Accept', rationale: '', reviewDueDate: null},
+  });
+
+  const {decisions} = await exportAllRecords({dataStore});
+
+  expect(decisions[0].contributorSnapshot).toHaveLength(reasonCount);
+});
 
 describe('a full disk', () => {
   // SQLite raises a limit below the file's size to that size.

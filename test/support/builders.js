@@ -115,6 +115,18 @@ export const buildChainMap = depth => {
   return buildArgumentMap({points, links});
 };
 
+/** Returns "root" with `reasonCount` supports, which all have `pointFields`. */
+export const buildWideMap = (reasonCount, pointFields) => {
+  const reasons = Array.from({length: reasonCount}, (_, index) => ({
+    id: `reason-${index}`,
+    ...pointFields,
+  }));
+  return buildArgumentMap({
+    points: [{id: 'root'}, ...reasons],
+    links: reasons.map(({id}) => createSupportLink(id, 'root')),
+  });
+};
+
 /** Returns stacked diamonds: "join-<n>" has two children that share the next. */
 export const buildDiamondChainMap = diamondCount => {
   const points = [{id: 'join-0'}];

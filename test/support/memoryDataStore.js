@@ -1,6 +1,11 @@
 import {createQuestionRecords} from 'domain/edits/questionEdits';
 import {requireRecord} from 'domain/edits/recordEdits';
 import {createRecordSet} from 'domain/records';
+import {
+  COLLECTION_NAMES,
+  getRecordKey,
+  mapCollections,
+} from 'domain/recordSets';
 import {parseFields, settingSchema} from 'domain/schemas';
 import {buildRecordSet} from './builders';
 import {EDITS, UNDOABLE_EDITS} from './memoryEdits';
@@ -11,12 +16,7 @@ import {
   selectQuestionSummary,
   selectSearchPage,
 } from './memoryQueries';
-import {
-  applyWriteResult,
-  COLLECTION_NAMES,
-  getRecordKey,
-  mapCollections,
-} from './recordSets';
+import {applyWriteResult} from './recordSets';
 import {createIdSequence} from './sequences';
 
 // Shared by all instances, so records of one can be imported into another.

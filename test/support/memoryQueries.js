@@ -1,6 +1,7 @@
 // The reads of the in-memory data store, as functions of one record set.
 import {computeBalance} from 'domain/balance';
 import {compareByCreation, compareByLatestUpdate} from 'domain/records';
+import {getQuestionId, mapCollections} from 'domain/recordSets';
 import {
   isSearchableQuery,
   normalizeQuery,
@@ -8,13 +9,10 @@ import {
 } from 'domain/searchText';
 import {isTaskOpen} from 'domain/tasks';
 import {indexById} from 'utils/collections';
-import {mapCollections} from './recordSets';
 
 export const selectQuestionRecords = (records, questionId) =>
   mapCollections(name =>
-    records[name].filter(
-      record => (record.questionId ?? record.id) === questionId,
-    ),
+    records[name].filter(record => getQuestionId(name, record) === questionId),
   );
 
 export const selectArgumentMap = (records, questionId) => {

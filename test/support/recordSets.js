@@ -1,16 +1,11 @@
-import {createRecordSet} from 'domain/records';
+import {getRecordKey, mapCollections} from 'domain/recordSets';
 import {compareStrings} from 'utils/collections';
 
-export const COLLECTION_NAMES = Object.keys(createRecordSet());
-
-/** A decision has no id: its question's id identifies it. */
-export const getRecordKey = record => record.id ?? record.questionId;
-
-/** Returns the record set whose collections are `createCollection(name)`. */
-export const mapCollections = createCollection =>
-  Object.fromEntries(
-    COLLECTION_NAMES.map(name => [name, createCollection(name)]),
-  );
+export {
+  COLLECTION_NAMES,
+  getRecordKey,
+  mapCollections,
+} from 'domain/recordSets';
 
 export const sortRecords = records =>
   [...records].sort((left, right) =>

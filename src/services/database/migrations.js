@@ -68,8 +68,18 @@ export const MIGRATIONS = [
       reviewedAt TEXT,
       choice TEXT NOT NULL CHECK (choice <> ''),
       rationale TEXT NOT NULL,
-      reviewNotes TEXT NOT NULL,
-      contributorSnapshot TEXT NOT NULL
+      reviewNotes TEXT NOT NULL
+    )`,
+    // pointId has no foreign key: a snapshot outlives its points.
+    `CREATE TABLE contributor (
+      questionId TEXT NOT NULL
+        REFERENCES decision (questionId) ON DELETE CASCADE,
+      snapshotIndex INTEGER NOT NULL,
+      pointId TEXT NOT NULL,
+      kind TEXT NOT NULL CHECK (kind IN ('support', 'objection')),
+      importance INTEGER NOT NULL CHECK (importance IN (1, 2, 3, 4, 5)),
+      text TEXT NOT NULL CHECK (text <> ''),
+      PRIMARY KEY (questionId, snapshotIndex)
     )`,
   ],
   [

@@ -1,5 +1,35 @@
 import {requireRecord} from 'domain/edits/recordEdits';
-import {TABLES} from './tables';
+import {groupByField} from 'utils/collections';
+import {CONTRIBUTOR_TABLE, DECISION_TABLE, TABLES} from './tables';
+
+const selectRows = (connection, {name, columns}, condition, parameters) =>
+  connection.execute(
+    `SELECT ${columns.join(', ')} FROM ${name} WHERE ${condition}`,
+    parameters,
+  );
+
+/** Adds `contributorSnapshot` to `decisions`, the result of `condition`. */
+const attachSnapshots = async (
+  connection,
+  decisions,
+  condition,
+  parameters,
+) => {
+  const rows = await selectRows(
+    connection,
+    CONTRIBUTOR_TABLE,
+    `questionId IN (SELECT questionId FROM decision WHERE ${condition})
+    ORDER BY questionId, snapshotIndex`,
+    parameters,
+  );
+  const rowsByQuestionId = groupByField(rows, 'questionId');
+  return decisions.map(decision => ({
+    ...decision,
+    contributorSnapshot: (rowsByQuestionId.get(decision.questionId) ?? []).map(
+      ({questionId, ...contributor}) => contributor,
+    ),
+  }));
+};
 
 /**
  * Returns the records of `table` that satisfy the SQL `condition`.
@@ -11,11 +41,10 @@ export const selectRecords = async (
   condition,
   parameters,
 ) => {
-  const rows = await connection.execute(
-    `SELECT ${table.columns.join(', ')} FROM ${table.name} WHERE ${condition}`,
-    parameters,
-  );
-  return rows.map(table.createRecord);
+  const rows = await selectRows(connection, table, condition, parameters);
+  return table === DECISION_TABLE && rows.length > 0
+    ? attachSnapshots(connection, rows, condition, parameters)
+    : rows.map(table.createRecord);
 };
 
 /** Returns the record of `table` with the primary key `key`, or null. */

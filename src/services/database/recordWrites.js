@@ -1,3 +1,5 @@
+import {CONTRIBUTOR_TABLE, DECISION_TABLE} from './tables';
+
 // SQLite before 3.32 accepts 999 parameters in a statement. Every table has
 // at least 5 columns, so a batch also stays below the limit of 500 rows.
 const MAX_PARAMETER_COUNT = 999;
@@ -21,11 +23,7 @@ const listColumnValues = (table, columns, record) => {
   return columns.map(column => row[column]);
 };
 
-/** Inserts `records` in one statement; see `splitIntoBatches` for the limit. */
-export const insertRecords = async (connection, table, records) => {
-  if (records.length === 0) {
-    return;
-  }
+const insertBatch = async (connection, table, records) => {
   const columns = table.writtenColumns;
   const rowPlaceholder = `(${createPlaceholders(columns.length)})`;
   await connection.execute(
@@ -33,6 +31,23 @@ export const insertRecords = async (connection, table, records) => {
     VALUES ${createPlaceholders(records.length, rowPlaceholder)}`,
     records.flatMap(record => listColumnValues(table, columns, record)),
   );
+};
+
+const listContributorRows = ({questionId, contributorSnapshot}) =>
+  contributorSnapshot.map((contributor, snapshotIndex) => ({
+    ...contributor,
+    questionId,
+    snapshotIndex,
+  }));
+
+export const insertRecords = async (connection, table, records) => {
+  for (const batch of splitIntoBatches(table, records)) {
+    await insertBatch(connection, table, batch);
+  }
+  if (table === DECISION_TABLE) {
+    const contributorRows = records.flatMap(listContributorRows);
+    await insertRecords(connection, CONTRIBUTOR_TABLE, contributorRows);
+  }
 };
 
 export const updateRecords = async (connection, table, records) => {

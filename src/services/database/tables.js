@@ -1,3 +1,4 @@
+import {CONTRIBUTOR_FIELDS, RECORD_FIELDS} from 'domain/recordSchemas';
 import {normalizeSearchText} from 'domain/searchText';
 
 /**
@@ -9,7 +10,7 @@ const defineTable = ({
   collection,
   keyColumn = 'id',
   questionColumn = 'questionId',
-  columns,
+  columns = RECORD_FIELDS[collection],
   derivedColumns = [],
   createRow = record => record,
   createRecord = row => row,
@@ -28,22 +29,11 @@ export const QUESTION_TABLE = defineTable({
   name: 'question',
   collection: 'questions',
   questionColumn: 'id',
-  columns: ['id', 'title', 'rootPointId', 'createdAt', 'updatedAt'],
 });
 
 export const POINT_TABLE = defineTable({
   name: 'point',
   collection: 'points',
-  columns: [
-    'id',
-    'questionId',
-    'text',
-    'importance',
-    'sourceCaption',
-    'notes',
-    'createdAt',
-    'updatedAt',
-  ],
   derivedColumns: [
     'normalizedText',
     'normalizedSourceCaption',
@@ -57,32 +47,11 @@ export const POINT_TABLE = defineTable({
   }),
 });
 
-export const LINK_TABLE = defineTable({
-  name: 'link',
-  collection: 'links',
-  columns: [
-    'id',
-    'questionId',
-    'childPointId',
-    'parentPointId',
-    'kind',
-    'createdAt',
-  ],
-});
+export const LINK_TABLE = defineTable({name: 'link', collection: 'links'});
 
 export const TASK_TABLE = defineTable({
   name: 'task',
   collection: 'tasks',
-  columns: [
-    'id',
-    'questionId',
-    'pointId',
-    'isPointRemoved',
-    'text',
-    'status',
-    'createdAt',
-    'completedAt',
-  ],
   createRow: task => ({...task, isPointRemoved: task.isPointRemoved ? 1 : 0}),
   createRecord: row => ({...row, isPointRemoved: row.isPointRemoved === 1}),
 });
@@ -91,24 +60,20 @@ export const DECISION_TABLE = defineTable({
   name: 'decision',
   collection: 'decisions',
   keyColumn: 'questionId',
-  columns: [
-    'questionId',
-    'choice',
-    'rationale',
-    'decidedAt',
-    'reviewDueDate',
-    'contributorSnapshot',
-    'reviewNotes',
-    'reviewedAt',
-  ],
-  createRow: decision => ({
-    ...decision,
-    contributorSnapshot: JSON.stringify(decision.contributorSnapshot),
-  }),
-  createRecord: row => ({
-    ...row,
-    contributorSnapshot: JSON.parse(row.contributorSnapshot),
-  }),
+  columns: RECORD_FIELDS.decisions.filter(
+    field => field !== 'contributorSnapshot',
+  ),
+});
+
+/**
+ * One row per element of a decision's `contributorSnapshot`, because Android
+ * cannot read a row that exceeds about 2 MB. The rows are inserted, read and
+ * deleted with their decision, and never updated.
+ */
+export const CONTRIBUTOR_TABLE = defineTable({
+  name: 'contributor',
+  columns: ['questionId', ...CONTRIBUTOR_FIELDS],
+  derivedColumns: ['snapshotIndex'],
 });
 
 /** In insertion order: a table references only tables before it. */

@@ -1,6 +1,7 @@
 import {ErrorCode} from 'domain/errorCodes';
+import {createContributorSnapshot} from 'domain/decision';
 import {createRecordSet} from 'domain/records';
-import {buildArgumentMap} from '../../support/builders';
+import {buildArgumentMap, buildWideMap} from '../../support/builders';
 import {createTimestamp} from '../../support/sequences';
 import {NOW, questionId, WASHER_MAP} from '../sampleLibrary';
 import {expectRefusal} from './assertions';
@@ -34,6 +35,31 @@ export const defineDecisionTests = ({openStore, openSampleStore}) => {
       reviewNotes: '',
       reviewedAt: null,
     });
+  });
+
+  test('keeps the order of a snapshot that needs several statements', async () => {
+    const argumentMap = buildWideMap(400);
+    const dataStore = await openStore(argumentMap);
+    const {id} = argumentMap.question;
+
+    await dataStore.saveDecision({questionId: id, fields: FIELDS});
+
+    const {decision} = await dataStore.getArgumentMap(id);
+    expect(decision.contributorSnapshot).toEqual(
+      createContributorSnapshot(argumentMap),
+    );
+  });
+
+  test('takes a new snapshot after the decision was deleted', async () => {
+    const dataStore = await openSampleStore();
+    await dataStore.deleteDecision({questionId});
+
+    await dataStore.saveDecision({questionId, fields: FIELDS});
+
+    const {decision} = await dataStore.getArgumentMap(questionId);
+    expect(decision.contributorSnapshot).toEqual(
+      createContributorSnapshot(WASHER_MAP),
+    );
   });
 
   test('summarizes a decision that has no review date', async () => {

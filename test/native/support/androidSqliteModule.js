@@ -2,6 +2,8 @@
 
 const TYPED_STATEMENT_KINDS = ['insert', 'update', 'delete'];
 
+const CURSOR_WINDOW_BYTE_COUNT = 2 * 1024 * 1024;
+
 const getStatementKind = sql => sql.trim().split(/\s/)[0].toLowerCase();
 
 /** Android's rawQuery binds only strings, and the plugin sends '' for null. */
@@ -10,6 +12,16 @@ const convertParameters = (sql, parameters) =>
     ? parameters.map(value => value ?? null)
     : parameters.map(value => String(value ?? ''));
 
+const readRow = statement => {
+  const row = statement.getAsObject();
+  if (
+    Buffer.byteLength(Object.values(row).join('')) > CURSOR_WINDOW_BYTE_COUNT
+  ) {
+    throw new Error('Row too big to fit into CursorWindow');
+  }
+  return row;
+};
+
 /** Like Android, compiles only the first statement of `sql`. */
 const runStatement = (database, sql, parameters) => {
   const statement = database.prepare(sql);
@@ -17,7 +29,7 @@ const runStatement = (database, sql, parameters) => {
     statement.bind(parameters);
     const rows = [];
     while (statement.step()) {
-      rows.push(statement.getAsObject());
+      rows.push(readRow(statement));
     }
     return rows.length === 0 ? {} : {rows};
   } finally {

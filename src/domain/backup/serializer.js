@@ -1,15 +1,21 @@
 /* global TextEncoder */
+import {AppError, ErrorCode} from '../errorCodes';
+import {CONTRIBUTOR_FIELDS, RECORD_FIELDS} from '../recordSchemas';
+import {COLLECTION_NAMES} from '../recordSets';
 import {
   BACKUP_FORMAT,
   BACKUP_VERSION,
   MAX_BACKUP_BYTE_COUNT,
   REPLACEMENT_CHARACTER,
-} from './backupFormat';
-import {COLLECTION_NAMES} from './backupRecordSets';
-import {RECORD_KEYS} from './backupSchemas';
-import {AppError, ErrorCode} from './errorCodes';
+} from './format';
 
 const CHUNK_LENGTH = 1000 * 1000;
+
+// JSON.stringify applies a key list to nested objects too.
+const RECORD_KEYS = {
+  ...RECORD_FIELDS,
+  decisions: [...RECORD_FIELDS.decisions, ...CONTRIBUTOR_FIELDS],
+};
 
 /** Returns one line of JSON with only the format's keys, in a fixed order. */
 export const serializeRecord = (collectionName, record) =>

@@ -1,6 +1,6 @@
-import {mergeRecordSets} from './backupRecordSets';
+import {mergeRecordSets} from '../recordSets';
+import {countCodePoints, MAX_LENGTHS} from '../schemas';
 import {RestoreStatus} from './restorePlan';
-import {countCodePoints, MAX_LENGTHS} from './schemas';
 
 const ELLIPSIS = '…';
 

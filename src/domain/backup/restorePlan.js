@@ -1,10 +1,6 @@
-import {
-  COLLECTION_NAMES,
-  mapCollections,
-  splitByQuestion,
-} from './backupRecordSets';
-import {serializeRecord} from './backupSerializer';
-import {compareByLatestUpdate} from './records';
+import {COLLECTION_NAMES, mapCollections, splitByQuestion} from '../recordSets';
+import {compareByLatestUpdate} from '../records';
+import {serializeRecord} from './serializer';
 
 export const RestoreStatus = {
   NEW: 'new',

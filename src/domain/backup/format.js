@@ -1,4 +1,4 @@
-import {formatLocalDate} from './decision';
+import {formatLocalDate} from '../decision';
 
 export const BACKUP_FORMAT = 'weighpoint-backup';
 export const BACKUP_VERSION = 1;

@@ -1,14 +1,24 @@
+import {z} from 'zod/v3';
 import {compareStrings} from 'utils/collections';
-import {createBackupError, createRecordError} from './backupErrors';
-import {
-  BACKUP_FORMAT,
-  BACKUP_VERSION,
-  REPLACEMENT_CHARACTER,
-} from './backupFormat';
-import {assertIntegrity} from './backupIntegrity';
-import {getRecordKey, mapCollections} from './backupRecordSets';
-import {envelopeSchema, RECORD_SCHEMAS} from './backupSchemas';
-import {ErrorCode} from './errorCodes';
+import {ErrorCode} from '../errorCodes';
+import {RECORD_SCHEMAS, timestampSchema} from '../recordSchemas';
+import {getRecordKey, mapCollections} from '../recordSets';
+import {createBackupError, createRecordError} from './errors';
+import {BACKUP_FORMAT, BACKUP_VERSION, REPLACEMENT_CHARACTER} from './format';
+import {assertIntegrity} from './integrity';
+
+const collectionSchema = z.array(z.unknown());
+
+/** The top-level object. RECORD_SCHEMAS validates the records one by one. */
+const envelopeSchema = z.object({
+  version: z.literal(BACKUP_VERSION),
+  exportedAt: timestampSchema,
+  questions: collectionSchema,
+  points: collectionSchema,
+  links: collectionSchema,
+  tasks: collectionSchema,
+  decisions: collectionSchema.default([]),
+});
 
 const JSON_OBJECT_START_PATTERN = /^\{\s*("|$)/;
 // The opening brace of a UTF-16 file, as a UTF-8 decoder returns it.

@@ -1,5 +1,5 @@
+// The shapes of whole records. Their editable fields come from schemas.js.
 import {z} from 'zod/v3';
-import {BACKUP_VERSION, REPLACEMENT_CHARACTER} from './backupFormat';
 import {
   decisionFieldsSchema,
   linkKindSchema,
@@ -11,13 +11,16 @@ import {
 } from './schemas';
 import {isTaskOpen} from './tasks';
 
+// Bounds the size of a row: Android cannot read one that exceeds about 2 MB.
+const MAX_ID_LENGTH = 255;
+
 const SURROGATE_PATTERN = /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g;
 const ISO_TIMESTAMP_LENGTH = 'YYYY-MM-DDTHH:mm:ss.sssZ'.length;
 
 /** JSON can express a lone surrogate, but SQLite's UTF-8 cannot store it. */
 const replaceLoneSurrogates = text =>
   text.replace(SURROGATE_PATTERN, match =>
-    match.length === 2 ? match : REPLACEMENT_CHARACTER,
+    match.length === 2 ? match : '\uFFFD',
   );
 
 const createStorableText = textSchema =>
@@ -27,10 +30,11 @@ const createStorableText = textSchema =>
 const idSchema = z
   .string()
   .min(1)
+  .max(MAX_ID_LENGTH)
   .refine(id => !id.includes('\0') && replaceLoneSurrogates(id) === id);
 
 // Timestamps are compared as strings, so all get one precision and time zone.
-const timestampSchema = z
+export const timestampSchema = z
   .string()
   .datetime({offset: true})
   .transform(timestamp => new Date(timestamp).toJSON())
@@ -122,24 +126,14 @@ export const RECORD_SCHEMAS = {
     ),
 };
 
-/** The keys that a file contains for each collection, nested keys included. */
-export const RECORD_KEYS = {
+/** The field names of each collection's records. */
+export const RECORD_FIELDS = {
   questions: Object.keys(questionShape),
   points: Object.keys(pointShape),
   links: Object.keys(linkShape),
   tasks: Object.keys(taskShape),
-  decisions: Object.keys({...decisionShape, ...contributorShape}),
+  decisions: Object.keys(decisionShape),
 };
 
-const collectionSchema = z.array(z.unknown());
-
-/** The top-level object. RECORD_SCHEMAS validates the records one by one. */
-export const envelopeSchema = z.object({
-  version: z.literal(BACKUP_VERSION),
-  exportedAt: timestampSchema,
-  questions: collectionSchema,
-  points: collectionSchema,
-  links: collectionSchema,
-  tasks: collectionSchema,
-  decisions: collectionSchema.default([]),
-});
+/** The field names of an element of a decision's `contributorSnapshot`. */
+export const CONTRIBUTOR_FIELDS = Object.keys(contributorShape);

@@ -1,6 +1,6 @@
-import {getQuestionId} from './backupRecordSets';
-import {AppError} from './errorCodes';
-import {questionFieldsSchema} from './schemas';
+import {AppError} from '../errorCodes';
+import {getQuestionId} from '../recordSets';
+import {questionFieldsSchema} from '../schemas';
 
 const RECORD_TYPES = {
   questions: 'question',

@@ -1,7 +1,7 @@
 import {groupByField, indexById} from 'utils/collections';
-import {createRecordError} from './backupErrors';
-import {COLLECTION_NAMES, getRecordKey} from './backupRecordSets';
-import {ErrorCode} from './errorCodes';
+import {ErrorCode} from '../errorCodes';
+import {COLLECTION_NAMES, getRecordKey} from '../recordSets';
+import {createRecordError} from './errors';
 
 /** Returns a predicate that is false for a record whose key it saw before. */
 const createUniquenessCheck = getKey => {
