@@ -56,7 +56,7 @@ module.exports = {
   root: true,
   extends: ['eslint:recommended', '@react-native'],
   env: {es2022: true},
-  ignorePatterns: ['android/', 'ios/', 'build/', 'coverage/', 'screenshots/'],
+  ignorePatterns: ['android/', 'ios/', 'build/', 'coverage/', '/screenshots/'],
   overrides: [
     {
       files: ['*.config.js', '.*.js', 'dev/**', 'scripts/**', 'test/**'],

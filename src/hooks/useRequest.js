@@ -1,21 +1,22 @@
-import {useCallback, useRef} from 'react';
+import {useCallback, useState} from 'react';
 import {useDispatch} from 'react-redux';
 
 /**
- * Returns `sendRequest(action, onError)`, which dispatches a request action
- * and resolves with its saga's result. It resolves with null after passing a
- * failure to `onError`, and without dispatching while a request is pending.
+ * Returns `sendRequest(action, onError, requestKey)`, which dispatches a request
+ * action and resolves with its saga's result. It resolves with null after
+ * passing a failure to `onError`, and without dispatching while a request with
+ * the same `requestKey` is pending.
  */
 const useRequest = () => {
   const dispatch = useDispatch();
-  const isPendingRef = useRef(false);
+  const [pendingKeys] = useState(() => new Set());
 
   return useCallback(
-    async (action, onError) => {
-      if (isPendingRef.current) {
+    async (action, onError, requestKey = action.type) => {
+      if (pendingKeys.has(requestKey)) {
         return null;
       }
-      isPendingRef.current = true;
+      pendingKeys.add(requestKey);
       try {
         return await new Promise((resolve, reject) => {
           dispatch({...action, meta: {resolve, reject}});
@@ -24,10 +25,10 @@ const useRequest = () => {
         onError(error);
         return null;
       } finally {
-        isPendingRef.current = false;
+        pendingKeys.delete(requestKey);
       }
     },
-    [dispatch],
+    [dispatch, pendingKeys],
   );
 };
 

@@ -1,28 +1,41 @@
-import {useCallback} from 'react';
+import {useCallback, useEffect, useRef} from 'react';
 import {getErrorCode} from 'domain/errorCodes';
 import strings from 'localization/en';
 import {writeRequested} from 'store/writes/writeActions';
 import {showToast} from 'utils/toast';
 import useRequest from './useRequest';
 
-const showErrorToast = message => showToast({message});
-
 /**
  * Returns `write(operationName, parameters)`, which runs a data store write
- * and resolves with its result, or with null when it failed or another call
- * is pending. `showError` receives the message for a failure.
+ * and resolves with its result, or with null when it failed or an identical
+ * call is pending. A failure's message goes to `showFormError` while the
+ * caller is mounted, and to a toast otherwise.
  */
-const useWriteRequest = (showError = showErrorToast) => {
+const useWriteRequest = showFormError => {
   const sendRequest = useRequest();
+  const showFormErrorRef = useRef(null);
+  useEffect(() => {
+    showFormErrorRef.current = showFormError;
+    return () => {
+      showFormErrorRef.current = null;
+    };
+  }, [showFormError]);
 
   return useCallback(
-    (operationName, parameters) =>
-      sendRequest(writeRequested(operationName, parameters), error =>
-        showError(
-          strings.refusals[getErrorCode(error)] ?? strings.common.saveFailed,
-        ),
-      ),
-    [sendRequest, showError],
+    (operationName, parameters) => {
+      const showError = error => {
+        const message =
+          strings.refusals[getErrorCode(error)] ?? strings.common.saveFailed;
+        if (showFormErrorRef.current) {
+          showFormErrorRef.current(message);
+        } else {
+          showToast({message});
+        }
+      };
+      const action = writeRequested(operationName, parameters);
+      return sendRequest(action, showError, JSON.stringify(action.payload));
+    },
+    [sendRequest],
   );
 };
 

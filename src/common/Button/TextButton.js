@@ -11,16 +11,16 @@ const TextButton = ({
   color = 'accent',
   disabled = false,
   style,
-  onPress,
+  ...touchableProps
 }) => {
   const styles = useStyles();
   const contentColor = disabled ? 'textMuted' : color;
   return (
     <Touchable
+      {...touchableProps}
       label={label}
       disabled={disabled}
-      style={[styles.textButton, style]}
-      onPress={onPress}>
+      style={[styles.textButton, style]}>
       {icon && <Icon name={icon} size="small" color={contentColor} />}
       <AppText variant={variant} color={contentColor}>
         {title}

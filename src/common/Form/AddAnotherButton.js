@@ -9,12 +9,17 @@ const AddAnotherButton = ({draft}) => {
   const [confirmation, setConfirmation] = useState(null);
   useAnnouncement(confirmation);
 
-  const saveAndRestart = () =>
+  const saveAndRestart = () => {
+    // The second tap of a double tap would report the new draft as empty.
+    if (confirmation && !draft.isDirty) {
+      return;
+    }
     draft.save(() => {
       setConfirmation(strings.form.added(draft.form.getValues('text').trim()));
       draft.restart();
       draft.form.setFocus('text');
     });
+  };
 
   return (
     <>

@@ -11,14 +11,18 @@ import {showToast} from 'utils/toast';
 
 const REORDER_DELAY = 500;
 
-/** Returns a function that offers to record a completed task's finding. */
+/** Returns a function that offers to record a finding while its task is done. */
 const useUpdatePointToast = () => {
   const {openScreen} = useScreenNavigation();
   const hideToastRef = useRef(null);
   useFocusEffect(useCallback(() => () => hideToastRef.current?.(), []));
 
   return useCallback(
-    ({questionId, pointId}) => {
+    ({questionId, pointId, status}) => {
+      hideToastRef.current?.();
+      if (status === TaskStatus.OPEN || pointId === null) {
+        return;
+      }
       hideToastRef.current = showToast({
         message: strings.tasks.completed,
         action: {
@@ -45,7 +49,7 @@ const useUpdatePointToast = () => {
 const useTaskList = (tasks, filter) => {
   const {openScreen} = useScreenNavigation();
   const write = useWriteRequest();
-  const showUpdatePointToast = useUpdatePointToast();
+  const updateToast = useUpdatePointToast();
   const [tasksBeforeToggle, setTasksBeforeToggle] = useState([]);
   const lastToggledIdRef = useRef(null);
 
@@ -77,18 +81,15 @@ const useTaskList = (tasks, filter) => {
       }
       lastToggledIdRef.current = task.id;
       setTasksBeforeToggle(previousTasks => [task, ...previousTasks]);
-      const result = await write('setTaskStatus', {
-        questionId: task.questionId,
-        taskId: task.id,
-        status: isTaskOpen(task) ? TaskStatus.DONE : TaskStatus.OPEN,
-      });
-      if (!result) {
+      const {id: taskId, questionId, pointId} = task;
+      const status = isTaskOpen(task) ? TaskStatus.DONE : TaskStatus.OPEN;
+      if (await write('setTaskStatus', {questionId, taskId, status})) {
+        updateToast({questionId, pointId, status});
+      } else {
         lastToggledIdRef.current = null;
-      } else if (isTaskOpen(task) && task.pointId) {
-        showUpdatePointToast(task);
       }
     },
-    [write, showUpdatePointToast],
+    [write, updateToast],
   );
 
   const openTask = useCallback(

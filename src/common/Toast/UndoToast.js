@@ -18,19 +18,28 @@ const UndoToast = () => {
       return undefined;
     }
     let hideToast;
+    let isUndoRequested = false;
+
     const showOffer = message => {
+      isUndoRequested = false;
       hideToast = showToast({
         message,
-        action: {
-          label: strings.undo.action,
-          onPress: () =>
-            sendRequest(undoRequested(offer.id), () =>
-              showOffer(strings.common.saveFailed),
-            ),
+        action: {label: strings.undo.action, onPress: requestUndo},
+        // A requested undo keeps the offer, so that a failure can be retried.
+        onHide: () => {
+          if (!isUndoRequested) {
+            dispatch(undoOfferExpired(offer.id));
+          }
         },
-        onHide: () => dispatch(undoOfferExpired(offer.id)),
       });
     };
+    const requestUndo = () => {
+      isUndoRequested = true;
+      sendRequest(undoRequested(offer.id), () =>
+        showOffer(strings.common.saveFailed),
+      );
+    };
+
     showOffer(strings.undo.messages[offer.operationName]);
     return () => hideToast();
   }, [offer, dispatch, sendRequest]);

@@ -7,6 +7,7 @@ const ExpansionButton = ({rowCount, isExpanded, onToggle}) => (
     title={
       isExpanded ? strings.common.showFewer : strings.common.showAll(rowCount)
     }
+    aria-expanded={isExpanded}
     onPress={onToggle}
   />
 );
