@@ -15,6 +15,7 @@ module.exports = {
   testMatch: ['<rootDir>/test/**/*.test.js'],
   testPathIgnorePatterns: ['<rootDir>/test/preview/'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/jestSetup.js'],
   transformIgnorePatterns: [
     `node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`,
   ],
