@@ -21,3 +21,6 @@ export const textVariants = {
   caption: {fontFamily: regular, fontSize: 13, lineHeight: 18},
   chip: {fontFamily: medium, fontSize: 12, lineHeight: 18},
 };
+
+/** Limits text in bars and buttons, which would otherwise crowd out the content. */
+export const MAX_CONTROL_FONT_SCALE = 2;

@@ -1,6 +1,7 @@
 import AppText from 'common/AppText/AppText';
 import Icon from 'common/Icon/Icon';
 import Touchable from 'common/Touchable/Touchable';
+import {MAX_CONTROL_FONT_SCALE} from 'theme/typography';
 import useStyles from './styles';
 
 const CONTENT_COLORS = {
@@ -34,7 +35,11 @@ const Button = ({
       ]}
       onPress={onPress}>
       {icon && <Icon name={icon} color={color} />}
-      <AppText variant="button" color={color} style={styles.title}>
+      <AppText
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        variant="button"
+        color={color}
+        style={styles.title}>
         {title}
       </AppText>
     </Touchable>

@@ -1,6 +1,7 @@
 import AppText from 'common/AppText/AppText';
 import Icon from 'common/Icon/Icon';
 import Touchable from 'common/Touchable/Touchable';
+import {MAX_CONTROL_FONT_SCALE} from 'theme/typography';
 import useStyles from './styles';
 
 const TextButton = ({
@@ -22,7 +23,10 @@ const TextButton = ({
       disabled={disabled}
       style={[styles.textButton, style]}>
       {icon && <Icon name={icon} size="small" color={contentColor} />}
-      <AppText variant={variant} color={contentColor}>
+      <AppText
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        variant={variant}
+        color={contentColor}>
         {title}
       </AppText>
     </Touchable>

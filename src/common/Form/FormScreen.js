@@ -11,7 +11,7 @@ import useScreenNavigation from 'hooks/useScreenNavigation';
 import strings from 'localization/en';
 import useStyles from './styles';
 import useFocusedFieldScroll, {
-  FieldFocusContext,
+  RevealFieldContext,
 } from './useFocusedFieldScroll';
 
 // Below this height a fixed footer would leave too little room for the fields.
@@ -25,7 +25,7 @@ const FormScreen = ({title, draft, footer, onSaved, children}) => {
   const styles = useStyles();
   const navigation = useNavigation();
   const {closeScreen} = useScreenNavigation();
-  const {scrollProps, contentRef, onFieldFocus, scrollToTop} =
+  const {scrollProps, contentRef, revealField, scrollToTop} =
     useFocusedFieldScroll();
   const [isFooterFixed, setIsFooterFixed] = useState(true);
 
@@ -57,9 +57,9 @@ const FormScreen = ({title, draft, footer, onSaved, children}) => {
         <ScrollArea {...scrollProps}>
           <View ref={contentRef} collapsable={false} style={styles.fields}>
             <ErrorNotice message={draft.errorMessage} />
-            <FieldFocusContext value={onFieldFocus}>
+            <RevealFieldContext value={revealField}>
               {children}
-            </FieldFocusContext>
+            </RevealFieldContext>
             {!isFooterFixed && footer}
           </View>
         </ScrollArea>

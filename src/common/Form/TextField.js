@@ -1,4 +1,4 @@
-import {useContext, useRef, useState} from 'react';
+import {useContext, useEffect, useRef, useState} from 'react';
 import {TextInput, View} from 'react-native';
 import {useController} from 'react-hook-form';
 import AppText from 'common/AppText/AppText';
@@ -9,7 +9,7 @@ import strings from 'localization/en';
 import {useTheme} from 'theme/useTheme';
 import FieldLabel from './FieldLabel';
 import useStyles from './styles';
-import {FieldFocusContext} from './useFocusedFieldScroll';
+import {RevealFieldContext} from './useFocusedFieldScroll';
 
 /**
  * A growing text input for field `name` of a draft. `size` is `small`, `medium`
@@ -29,7 +29,7 @@ const TextField = ({
   const {colors} = useTheme();
   const styles = useStyles();
   const {field, fieldState} = useController({control, name});
-  const onFieldFocus = useContext(FieldFocusContext);
+  const revealField = useContext(RevealFieldContext);
   const containerRef = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
 
@@ -41,10 +41,12 @@ const TextField = ({
   }[fieldState.error?.message];
   useAnnouncement(errorMessage);
 
-  const handleFocus = () => {
-    setIsFocused(true);
-    onFieldFocus?.(containerRef.current);
-  };
+  // Runs again for an error, which adds a line below the input.
+  useEffect(() => {
+    if (isFocused) {
+      revealField?.(containerRef.current);
+    }
+  }, [isFocused, errorMessage, revealField]);
 
   const handleBlur = () => {
     setIsFocused(false);
@@ -79,7 +81,7 @@ const TextField = ({
           errorMessage && styles.invalidInput,
         ]}
         onChangeText={field.onChange}
-        onFocus={handleFocus}
+        onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}
         {...inputProps}
       />

@@ -1,8 +1,8 @@
 import {createContext, useCallback, useEffect, useRef, useState} from 'react';
 import {spacing} from 'theme/metrics';
 
-/** Provides `onFieldFocus(fieldView)` to the text fields of a FormScreen. */
-export const FieldFocusContext = createContext(null);
+/** Provides `revealField(fieldView)` to the text fields of a FormScreen. */
+export const RevealFieldContext = createContext(null);
 
 /**
  * Keeps the focused field visible when the keyboard shrinks the scroll view.
@@ -19,7 +19,7 @@ const useFocusedFieldScroll = () => {
     if (!focusedField || viewportHeight === 0) {
       return;
     }
-    focusedField.measureLayout(
+    focusedField.view.measureLayout(
       contentRef.current,
       (left, top, width, height) => {
         const minOffset = top + height + spacing.sm - viewportHeight;
@@ -28,6 +28,8 @@ const useFocusedFieldScroll = () => {
       },
     );
   }, [focusedField, viewportHeight]);
+
+  const revealField = useCallback(view => setFocusedField({view}), []);
 
   const scrollToTop = useCallback(() => scrollRef.current.scrollTo({y: 0}), []);
 
@@ -39,7 +41,7 @@ const useFocusedFieldScroll = () => {
       scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
     },
   };
-  return {scrollProps, contentRef, onFieldFocus: setFocusedField, scrollToTop};
+  return {scrollProps, contentRef, revealField, scrollToTop};
 };
 
 export default useFocusedFieldScroll;

@@ -4,6 +4,7 @@ import IconButton from 'common/Button/IconButton';
 import ContentColumn from 'common/Screen/ContentColumn';
 import useScreenNavigation from 'hooks/useScreenNavigation';
 import strings from 'localization/en';
+import {MAX_CONTROL_FONT_SCALE} from 'theme/typography';
 import useStyles from './styles';
 
 const HeaderTitle = ({title, subtitle}) => {
@@ -11,13 +12,17 @@ const HeaderTitle = ({title, subtitle}) => {
   return (
     <View style={subtitle ? styles.truncatedTitles : styles.titles}>
       <AppText
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         role="heading"
         variant="heading"
         numberOfLines={subtitle ? 1 : undefined}>
         {title}
       </AppText>
       {subtitle && (
-        <AppText variant="caption" color="textMuted">
+        <AppText
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          variant="caption"
+          color="textMuted">
           {subtitle}
         </AppText>
       )}

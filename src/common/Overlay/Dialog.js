@@ -1,4 +1,4 @@
-import {Animated, ScrollView} from 'react-native';
+import {Animated, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import AppText from 'common/AppText/AppText';
 import OverlayFrame from './OverlayFrame';
@@ -26,11 +26,9 @@ const Dialog = ({title, message, onDismiss, children}) => {
           <AppText role="heading" variant="title">
             {title}
           </AppText>
-          <AppText color="textMuted" style={styles.dialogMessage}>
-            {message}
-          </AppText>
-          {children}
+          <AppText color="textMuted">{message}</AppText>
         </ScrollView>
+        <View style={styles.dialogButtons}>{children}</View>
       </Animated.View>
     </OverlayFrame>
   );

@@ -3,7 +3,7 @@ import {Animated, ScrollView, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import AppText from 'common/AppText/AppText';
 import IconButton from 'common/Button/IconButton';
-import useIsShortWindow from 'hooks/useIsShortWindow';
+import useIsPhoneLandscape from 'hooks/useIsPhoneLandscape';
 import strings from 'localization/en';
 import OverlayFrame from './OverlayFrame';
 import {useOverlayLayer} from './OverlayLayer';
@@ -13,7 +13,7 @@ import useDragToDismiss from './useDragToDismiss';
 /**
  * A bottom sheet. Its content scrolls, unless `isFullHeight` is set for content
  * with its own list. `action` is an optional button that never scrolls away: it
- * is below the content, or beside the title when the window is short.
+ * is below the content, or beside the title in landscape.
  */
 const Sheet = ({
   title,
@@ -26,7 +26,7 @@ const Sheet = ({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const {height} = useWindowDimensions();
-  const isShortWindow = useIsShortWindow();
+  const isLandscape = useIsPhoneLandscape();
   const {progress} = useOverlayLayer();
   const {panHandlers, dragOffset} = useDragToDismiss(onDismiss);
   const translateY = useMemo(
@@ -59,7 +59,7 @@ const Sheet = ({
               style={styles.sheetTitle}>
               {title}
             </AppText>
-            {isShortWindow && action}
+            {isLandscape && action}
             <IconButton
               icon="close"
               label={strings.common.close}
@@ -77,7 +77,7 @@ const Sheet = ({
               contentContainerStyle={styles.sheetContent}>
               {children}
             </ScrollView>
-            {action && !isShortWindow && (
+            {action && !isLandscape && (
               <View style={styles.sheetAction}>{action}</View>
             )}
           </View>

@@ -59,6 +59,10 @@ export default createStylesHook(colors => ({
     borderRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  dialogContent: {gap: spacing.xs, padding: spacing.xl},
-  dialogMessage: {marginBottom: spacing.lg},
+  dialogContent: {
+    gap: spacing.xs,
+    padding: spacing.xl,
+    paddingBottom: spacing.sm,
+  },
+  dialogButtons: {padding: spacing.xl, paddingTop: spacing.md},
 }));

@@ -2,6 +2,7 @@ import {View} from 'react-native';
 import AppText from 'common/AppText/AppText';
 import Button from 'common/Button/Button';
 import Icon from 'common/Icon/Icon';
+import useIsPhoneLandscape from 'hooks/useIsPhoneLandscape';
 import useStyles from './styles';
 
 /**
@@ -10,10 +11,11 @@ import useStyles from './styles';
  */
 const StateView = ({icon, illustration, title, message, action, children}) => {
   const styles = useStyles();
+  const hasRoomForPicture = !useIsPhoneLandscape();
   return (
     <View style={styles.state}>
-      {illustration}
-      {icon && (
+      {hasRoomForPicture && illustration}
+      {hasRoomForPicture && icon && (
         <View style={styles.iconFrame}>
           <Icon name={icon} size="hero" color="accent" />
         </View>

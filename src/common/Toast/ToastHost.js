@@ -21,17 +21,19 @@ const TOAST_CONFIG = {
 
 const ToastHost = () => {
   const insets = useSafeAreaInsets();
-  const {fontScale} = useWindowDimensions();
+  const {height, fontScale} = useWindowDimensions();
   const {isScreenReaderEnabled} = useAccessibilitySettings();
+  const controlsHeight = Math.min(
+    BOTTOM_CONTROLS_HEIGHT * Math.max(1, fontScale),
+    height / 3,
+  );
   const transition = {type: 'timing', duration: useAnimationDuration()};
   return (
     <Toast
       type="message"
       config={TOAST_CONFIG}
       position="bottom"
-      bottomOffset={
-        insets.bottom + BOTTOM_CONTROLS_HEIGHT * fontScale + spacing.sm
-      }
+      bottomOffset={insets.bottom + controlsHeight + spacing.sm}
       animationConfig={transition}
       visibilityTime={
         isScreenReaderEnabled ? SCREEN_READER_ACTION_DURATION : ACTION_DURATION

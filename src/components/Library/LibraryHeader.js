@@ -1,3 +1,4 @@
+import {useWindowDimensions} from 'react-native';
 import AppText from 'common/AppText/AppText';
 import IconButton from 'common/Button/IconButton';
 import useMenu from 'common/Menu/useMenu';
@@ -7,8 +8,12 @@ import strings from 'localization/en';
 import {ROUTE_ABOUT, ROUTE_BACKUP} from 'navigation/routes';
 import useStyles from './styles';
 
+// In a narrower window the display size does not fit at 200% font scale.
+const MIN_WIDTH_FOR_DISPLAY_TITLE = 360;
+
 const LibraryHeader = () => {
   const styles = useStyles();
+  const {width} = useWindowDimensions();
   const openMenu = useMenu();
   const {openScreen} = useScreenNavigation();
 
@@ -33,7 +38,7 @@ const LibraryHeader = () => {
     <ContentColumn style={styles.header}>
       <AppText
         role="heading"
-        variant="display"
+        variant={width < MIN_WIDTH_FOR_DISPLAY_TITLE ? 'title' : 'display'}
         numberOfLines={1}
         adjustsFontSizeToFit
         style={styles.title}>

@@ -2,9 +2,10 @@ import AppText from 'common/AppText/AppText';
 import Icon from 'common/Icon/Icon';
 import BottomBar from 'common/Screen/BottomBar';
 import Touchable from 'common/Touchable/Touchable';
-import useIsShortWindow from 'hooks/useIsShortWindow';
+import useIsPhoneLandscape from 'hooks/useIsPhoneLandscape';
 import strings from 'localization/en';
 import {ROUTE_ACTIONS_TAB, ROUTE_MAP_TAB} from 'navigation/routes';
+import {MAX_CONTROL_FONT_SCALE} from 'theme/typography';
 import useStyles from './styles';
 
 const TABS = {
@@ -18,7 +19,7 @@ const TABS = {
 /** Replaces the default tab bar, whose fixed height cuts off large text. */
 const TabBar = ({state, navigation}) => {
   const styles = useStyles();
-  const isShortWindow = useIsShortWindow();
+  const isLandscape = useIsPhoneLandscape();
   return (
     <BottomBar role="tablist" style={styles.tabs}>
       {state.routes.map((route, index) => {
@@ -33,11 +34,14 @@ const TabBar = ({state, navigation}) => {
             aria-selected={isSelected}
             style={[
               styles.tab,
-              isShortWindow ? styles.inlineTab : styles.stackedTab,
+              isLandscape ? styles.inlineTab : styles.stackedTab,
             ]}
             onPress={() => navigation.navigate(route.name, route.params)}>
             <Icon name={icon} size="large" color={color} />
-            <AppText variant="chip" color={color}>
+            <AppText
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+              variant="chip"
+              color={color}>
               {title}
             </AppText>
           </Touchable>
