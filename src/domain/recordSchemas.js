@@ -1,5 +1,5 @@
 // The shapes of whole records. Their editable fields come from schemas.js.
-import {z} from 'zod/v3';
+import {datetimeRegex, z} from 'zod/v3';
 import {
   decisionFieldsSchema,
   linkKindSchema,
@@ -14,37 +14,37 @@ import {isTaskOpen} from './tasks';
 // Bounds the size of a row: Android cannot read one that exceeds about 2 MB.
 const MAX_ID_LENGTH = 255;
 
-const SURROGATE_PATTERN = /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g;
+// Any characters except NUL and lone surrogates.
+const STORABLE_ID_PATTERN =
+  /^(?:[^\0\uD800-\uDFFF]|[\uD800-\uDBFF][\uDC00-\uDFFF])*$/;
+
 const ISO_TIMESTAMP_LENGTH = 'YYYY-MM-DDTHH:mm:ss.sssZ'.length;
-
-/** JSON can express a lone surrogate, but SQLite's UTF-8 cannot store it. */
-const replaceLoneSurrogates = text =>
-  text.replace(SURROGATE_PATTERN, match =>
-    match.length === 2 ? match : '\uFFFD',
-  );
-
-const createStorableText = textSchema =>
-  textSchema.transform(replaceLoneSurrogates);
 
 // Ids are refused instead of cleaned, because cleaning could merge two ids.
 const idSchema = z
   .string()
   .min(1)
   .max(MAX_ID_LENGTH)
-  .refine(id => !id.includes('\0') && replaceLoneSurrogates(id) === id);
+  .regex(STORABLE_ID_PATTERN);
+
+// `datetime()` would compile its regular expression again for every value.
+const storedTimestampSchema = z
+  .string()
+  .length(ISO_TIMESTAMP_LENGTH)
+  .regex(datetimeRegex({precision: 3}));
 
 // Timestamps are compared as strings, so all get one precision and time zone.
-export const timestampSchema = z
-  .string()
-  .datetime({offset: true})
-  .transform(timestamp => new Date(timestamp).toJSON())
-  .refine(timestamp => timestamp?.length === ISO_TIMESTAMP_LENGTH);
-
-const pointTextSchema = createStorableText(pointFieldsSchema.shape.text);
+export const timestampSchema = storedTimestampSchema.or(
+  z
+    .string()
+    .datetime({offset: true})
+    .transform(timestamp => new Date(timestamp).toJSON())
+    .pipe(storedTimestampSchema),
+);
 
 const questionShape = {
   id: idSchema,
-  title: createStorableText(questionFieldsSchema.shape.title),
+  title: questionFieldsSchema.shape.title,
   rootPointId: idSchema,
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
@@ -53,10 +53,10 @@ const questionShape = {
 const pointShape = {
   id: idSchema,
   questionId: idSchema,
-  text: pointTextSchema,
+  text: pointFieldsSchema.shape.text,
   importance: pointFieldsSchema.shape.importance,
-  sourceCaption: createStorableText(pointFieldsSchema.shape.sourceCaption),
-  notes: createStorableText(pointFieldsSchema.shape.notes),
+  sourceCaption: pointFieldsSchema.shape.sourceCaption,
+  notes: pointFieldsSchema.shape.notes,
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
 };
@@ -75,7 +75,7 @@ const taskShape = {
   questionId: idSchema,
   pointId: idSchema.nullable(),
   isPointRemoved: z.boolean().default(false),
-  text: createStorableText(taskFieldsSchema.shape.text),
+  text: taskFieldsSchema.shape.text,
   status: taskStatusSchema,
   createdAt: timestampSchema,
   completedAt: timestampSchema.nullable(),
@@ -83,7 +83,7 @@ const taskShape = {
 
 const contributorShape = {
   pointId: idSchema,
-  text: pointTextSchema,
+  text: pointFieldsSchema.shape.text,
   kind: linkKindSchema,
   importance: pointFieldsSchema.shape.importance,
 };
@@ -94,14 +94,14 @@ const hasUniquePointIds = contributors =>
 
 const decisionShape = {
   questionId: idSchema,
-  choice: createStorableText(decisionFieldsSchema.shape.choice),
-  rationale: createStorableText(decisionFieldsSchema.shape.rationale),
+  choice: decisionFieldsSchema.shape.choice,
+  rationale: decisionFieldsSchema.shape.rationale,
   decidedAt: timestampSchema,
   reviewDueDate: decisionFieldsSchema.shape.reviewDueDate,
   contributorSnapshot: z
     .array(z.object(contributorShape))
     .refine(hasUniquePointIds),
-  reviewNotes: createStorableText(reviewFieldsSchema.shape.reviewNotes),
+  reviewNotes: reviewFieldsSchema.shape.reviewNotes,
   reviewedAt: timestampSchema.nullable(),
 };
 

@@ -17,25 +17,41 @@ export const MAX_LENGTHS = {
 /** The issue messages of the text schemas. The UI maps them to its own text. */
 export const FieldError = {REQUIRED: 'required', TOO_LONG: 'tooLong'};
 
-/** Returns `text` as it is stored. iOS truncates a bound string at NUL. */
-export const cleanText = text => text.replaceAll('\0', '').trim();
+const SURROGATE_PATTERN = /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g;
+
+/**
+ * Returns `text` as it is stored. iOS truncates a bound string at NUL, and
+ * SQLite's UTF-8 cannot represent a lone surrogate.
+ */
+export const cleanText = text =>
+  text
+    .replaceAll('\0', '')
+    .trim()
+    .replace(SURROGATE_PATTERN, match =>
+      match.length === 2 ? match : '\uFFFD',
+    );
 
 export const countCodePoints = text => [...text].length;
 
 export const isWithinLength = (text, maxLength) =>
   text.length <= maxLength || countCodePoints(text) <= maxLength;
 
-const createOptionalText = maxLength =>
-  z
-    .string()
-    .transform(cleanText)
-    .refine(text => isWithinLength(text, maxLength), FieldError.TOO_LONG);
+// One transform instead of a chain of refinements: each zod effect costs
+// microseconds, and a backup has hundreds of thousands of fields.
+const createText = (maxLength, isRequired) =>
+  z.string().transform((value, context) => {
+    const text = cleanText(value);
+    if (isRequired && text === '') {
+      context.addIssue({code: 'custom', message: FieldError.REQUIRED});
+    } else if (!isWithinLength(text, maxLength)) {
+      context.addIssue({code: 'custom', message: FieldError.TOO_LONG});
+    }
+    return text;
+  });
 
-const createRequiredText = maxLength =>
-  createOptionalText(maxLength).refine(
-    text => text !== '',
-    FieldError.REQUIRED,
-  );
+const createOptionalText = maxLength => createText(maxLength, false);
+
+const createRequiredText = maxLength => createText(maxLength, true);
 
 export const linkKindSchema = z.nativeEnum(LinkKind);
 

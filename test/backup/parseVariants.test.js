@@ -1,4 +1,4 @@
-import {parseBackup} from 'domain/backup';
+import {parseBackup, parseBackupInSteps} from 'domain/backup';
 import {COLLECTION_NAMES} from 'domain/recordSets';
 import {
   buildChainMap,
@@ -86,4 +86,13 @@ test.each([
   const {records} = parseBackup(createBackupText(buildRecordSet(argumentMap)));
 
   expect(records.links).toHaveLength(argumentMap.links.length);
+});
+
+test('parseBackupInSteps yields more often for more records', () => {
+  const countSteps = depth => {
+    const text = createBackupText(buildRecordSet(buildChainMap(depth)));
+    return [...parseBackupInSteps(text)].length;
+  };
+
+  expect(countSteps(2000)).toBeGreaterThan(countSteps(2));
 });

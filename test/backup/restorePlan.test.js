@@ -49,6 +49,11 @@ describe('planRestore', () => {
     ['point', ({points}) => (points[1].notes = 'Edited')],
     ['link', ({links}) => (links[0].kind = 'objection')],
     ['task count', ({tasks}) => tasks.push({...tasks[0], id: 'added'})],
+    ['task id', ({tasks}) => (tasks[0].id = 'other')],
+    [
+      'snapshot length',
+      ({decisions}) => decisions[0].contributorSnapshot.pop(),
+    ],
     ['decision count', ({decisions}) => decisions.pop()],
     [
       'snapshot',

@@ -90,6 +90,10 @@ test.each([
   expect(parseField('decision', 'reviewDueDate', date).success).toBe(isValid);
 });
 
+test('cleanText replaces lone surrogates and retains pairs', () => {
+  expect(cleanText('a\uDC00b😀\uD800')).toBe('a\uFFFDb😀\uFFFD');
+});
+
 test('cleanText is idempotent', () => {
   const textArbitrary = fc.string({unit: fc.constantFrom(...'a \n\0')});
 

@@ -1,13 +1,17 @@
 import {z} from 'zod/v3';
 import {compareStrings} from 'utils/collections';
 import {ErrorCode} from '../errorCodes';
+import {createRecordSet} from '../records';
 import {RECORD_SCHEMAS, timestampSchema} from '../recordSchemas';
-import {getRecordKey, mapCollections} from '../recordSets';
+import {COLLECTION_NAMES, getRecordKey, mapCollections} from '../recordSets';
 import {createBackupError, createRecordError} from './errors';
 import {BACKUP_FORMAT, BACKUP_VERSION, REPLACEMENT_CHARACTER} from './format';
 import {assertIntegrity} from './integrity';
 
-const collectionSchema = z.array(z.unknown());
+const RECORDS_PER_STEP = 500;
+
+// z.array would visit every record once more.
+const collectionSchema = z.custom(Array.isArray);
 
 /** The top-level object. RECORD_SCHEMAS validates the records one by one. */
 const envelopeSchema = z.object({
@@ -78,19 +82,18 @@ const parseEnvelope = text => {
   return result.data;
 };
 
-const parseCollection = (envelope, collectionName) =>
-  envelope[collectionName].map(record => {
-    const result = RECORD_SCHEMAS[collectionName].safeParse(record);
-    if (!result.success) {
-      throw createRecordError(ErrorCode.INVALID_FIELD, {
-        records: envelope,
-        collectionName,
-        record,
-        field: result.error.issues[0].path[0],
-      });
-    }
-    return result.data;
-  });
+const parseRecord = (envelope, collectionName, record) => {
+  const result = RECORD_SCHEMAS[collectionName].safeParse(record);
+  if (!result.success) {
+    throw createRecordError(ErrorCode.INVALID_FIELD, {
+      records: envelope,
+      collectionName,
+      record,
+      field: result.error.issues[0].path[0],
+    });
+  }
+  return result.data;
+};
 
 const sortByKey = records =>
   mapCollections(name =>
@@ -100,12 +103,35 @@ const sortByKey = records =>
   );
 
 /**
+ * `parseBackup` as a generator that yields between steps, so that its caller
+ * can let the screen update while a large file is validated.
+ */
+export function* parseBackupInSteps(text) {
+  const envelope = parseEnvelope(text);
+  const records = createRecordSet();
+  for (const name of COLLECTION_NAMES) {
+    for (let index = 0; index < envelope[name].length; index += 1) {
+      if (index % RECORDS_PER_STEP === 0) {
+        yield;
+      }
+      records[name].push(parseRecord(envelope, name, envelope[name][index]));
+    }
+  }
+  yield;
+  assertIntegrity(records);
+  yield;
+  return {exportedAt: envelope.exportedAt, records: sortByKey(records)};
+}
+
+/**
  * Returns `{exportedAt, records}`, with each collection sorted by id, or throws
  * an AppError for the first defect. docs/backup-format.md lists the codes.
  */
 export const parseBackup = text => {
-  const envelope = parseEnvelope(text);
-  const records = mapCollections(name => parseCollection(envelope, name));
-  assertIntegrity(records);
-  return {exportedAt: envelope.exportedAt, records: sortByKey(records)};
+  const steps = parseBackupInSteps(text);
+  let step = steps.next();
+  while (!step.done) {
+    step = steps.next();
+  }
+  return step.value;
 };

@@ -1,6 +1,11 @@
-import {COLLECTION_NAMES, mapCollections, splitByQuestion} from '../recordSets';
 import {compareByLatestUpdate} from '../records';
-import {serializeRecord} from './serializer';
+import {CONTRIBUTOR_FIELDS, RECORD_FIELDS} from '../recordSchemas';
+import {
+  COLLECTION_NAMES,
+  getRecordKey,
+  mapCollections,
+  splitByQuestion,
+} from '../recordSets';
 
 export const RestoreStatus = {
   NEW: 'new',
@@ -8,16 +13,32 @@ export const RestoreStatus = {
   DIFFERING: 'differing',
 };
 
+const areSnapshotsEqual = (leftSnapshot, rightSnapshot) =>
+  leftSnapshot.length === rightSnapshot.length &&
+  leftSnapshot.every((contributor, index) =>
+    areRecordsEqual(CONTRIBUTOR_FIELDS, contributor, rightSnapshot[index]),
+  );
+
+const areRecordsEqual = (fields, left, right) =>
+  fields.every(field =>
+    field === 'contributorSnapshot'
+      ? areSnapshotsEqual(left[field], right[field])
+      : left[field] === right[field],
+  );
+
 const areCollectionsEqual = (name, leftRecords, rightRecords) => {
   if (leftRecords.length !== rightRecords.length) {
     return false;
   }
-  const leftLines = new Set(
-    leftRecords.map(record => serializeRecord(name, record)),
+  const leftByKey = new Map(
+    leftRecords.map(record => [getRecordKey(record), record]),
   );
-  return rightRecords.every(record =>
-    leftLines.has(serializeRecord(name, record)),
-  );
+  return rightRecords.every(right => {
+    const left = leftByKey.get(getRecordKey(right));
+    return (
+      left !== undefined && areRecordsEqual(RECORD_FIELDS[name], left, right)
+    );
+  });
 };
 
 const getRestoreStatus = (records, storedRecords) => {

@@ -18,11 +18,8 @@ const RECORD_KEYS = {
 };
 
 /** Returns one line of JSON with only the format's keys, in a fixed order. */
-export const serializeRecord = (collectionName, record) =>
-  JSON.stringify(record, RECORD_KEYS[collectionName]).replaceAll(
-    REPLACEMENT_CHARACTER,
-    '\\ufffd',
-  );
+const serializeRecord = (collectionName, record) =>
+  JSON.stringify(record, RECORD_KEYS[collectionName]);
 
 /** Joins appended text into chunks and enforces MAX_BACKUP_BYTE_COUNT. */
 const createChunkWriter = () => {
@@ -31,14 +28,15 @@ const createChunkWriter = () => {
   let pendingText = '';
 
   const flushText = () => {
-    byteCount += new TextEncoder().encode(pendingText).length;
+    const chunk = pendingText.replaceAll(REPLACEMENT_CHARACTER, '\\ufffd');
+    byteCount += new TextEncoder().encode(chunk).length;
     if (byteCount > MAX_BACKUP_BYTE_COUNT) {
       throw new AppError(
         ErrorCode.BACKUP_TOO_LARGE,
         `The backup exceeds ${MAX_BACKUP_BYTE_COUNT} bytes`,
       );
     }
-    chunks.push(pendingText);
+    chunks.push(chunk);
     pendingText = '';
   };
 
