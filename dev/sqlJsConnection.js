@@ -6,6 +6,18 @@ const createRow = (columns, values) => {
   return row;
 };
 
+// Statement.getAsObject would read the column names again for every row.
+const readRows = statement => {
+  const rows = [];
+  let columns = null;
+  while (statement.step()) {
+    // In sql.js 0.2 the names are available only while there is a row.
+    columns ??= statement.getColumnNames();
+    rows.push(createRow(columns, statement.get()));
+  }
+  return rows;
+};
+
 /**
  * Returns a data store connection on sql.js. `openDatabase()` returns a sql.js
  * Database, or a promise of one, and is called on each `open()`.
@@ -22,11 +34,13 @@ export const createSqlJsConnection = ({openDatabase}) => {
       database = null;
     },
     execute: async (sql, parameters = []) => {
-      // exec is about three times faster than Statement.getAsObject.
-      const [result] = database.exec(sql, parameters);
-      return result
-        ? result.values.map(values => createRow(result.columns, values))
-        : [];
+      const statement = database.prepare(sql);
+      try {
+        statement.bind(parameters);
+        return readRows(statement);
+      } finally {
+        statement.free();
+      }
     },
   };
 };

@@ -1,5 +1,5 @@
 // `argumentMap` may be partial here. It must contain the question, both
-// points, any link between them, and every link above the parent point.
+// points, any link between them, and any path from the parent up to the child.
 import {AppError} from '../errorCodes';
 import {findLinkError, findMoveError} from '../linkRules';
 import {linkKindSchema, parseFields} from '../schemas';

@@ -34,14 +34,23 @@ const attachSnapshots = async (
 /**
  * Returns the records of `table` that satisfy the SQL `condition`.
  * `parameters` must be strings: Android binds no other type in a SELECT.
+ * `knownFields` are values that all the records share; they are not read.
  */
 export const selectRecords = async (
   connection,
   table,
   condition,
   parameters,
+  knownFields = {},
 ) => {
-  const rows = await selectRows(connection, table, condition, parameters);
+  const columns = table.columns.filter(column => !(column in knownFields));
+  const rows = await selectRows(
+    connection,
+    {...table, columns},
+    condition,
+    parameters,
+  );
+  rows.forEach(row => Object.assign(row, knownFields));
   return table === DECISION_TABLE && rows.length > 0
     ? attachSnapshots(connection, rows, condition, parameters)
     : rows.map(table.createRecord);
@@ -75,9 +84,13 @@ const collectRecordSet = async selectTableRecords => {
 
 export const readQuestionRecords = (connection, questionId) =>
   collectRecordSet(table =>
-    selectRecords(connection, table, `${table.questionColumn} = ?`, [
-      questionId,
-    ]),
+    selectRecords(
+      connection,
+      table,
+      `${table.questionColumn} = ?`,
+      [questionId],
+      {[table.questionColumn]: questionId},
+    ),
   );
 
 export const exportRecords = (connection, {questionId}) =>

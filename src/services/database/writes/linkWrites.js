@@ -7,7 +7,8 @@ import {getQuestionRecord, getRecord, selectRecords} from '../recordReads';
 import {LINK_TABLE, POINT_TABLE} from '../tables';
 import {applyDelete, applyInsert, applyUpdate} from './questionEdit';
 
-// UNION, unlike UNION ALL, visits a shared ancestor once.
+// The links above a parent point, if they lead to the child point; otherwise
+// they cannot affect a link rule. UNION visits a shared ancestor once.
 const ANCESTOR_LINK_CONDITION = `childPointId IN (
   WITH RECURSIVE ancestor (pointId) AS (
     SELECT id FROM point WHERE id = ? AND questionId = ?
@@ -16,6 +17,7 @@ const ANCESTOR_LINK_CONDITION = `childPointId IN (
     FROM ancestor CROSS JOIN link ON link.childPointId = ancestor.pointId
   )
   SELECT pointId FROM ancestor
+  WHERE EXISTS (SELECT 1 FROM ancestor WHERE pointId = ?)
 )`;
 
 /**
@@ -38,7 +40,7 @@ const readPartialMap = async (
     connection,
     LINK_TABLE,
     ANCESTOR_LINK_CONDITION,
-    [parentPointId, question.id],
+    [parentPointId, question.id, childPointId],
   );
   return {
     question,
