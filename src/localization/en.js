@@ -176,6 +176,7 @@ const strings = {
   balance: {
     label: balance => BALANCE_LABELS[getBalanceLabel(balance)],
     summary: formatBalanceSummary,
+    title: 'Balance',
     forTotal: total => `For ${formatNumber(total)}`,
     againstTotal: total => `Against ${formatNumber(total)}`,
     disclaimer: DISCLAIMER,
@@ -188,7 +189,7 @@ const strings = {
     reasonsAbove: count => `${formatCount(count, 'reason')} shown above`,
     collapse: text => `Collapse ${text}`,
     expand: text => `Expand ${text}`,
-    emptyTitle: 'What speaks for it, and against it?',
+    emptyTitle: 'What speaks for and against?',
     emptyMessage:
       'Add a support or an objection, and give each an importance. The balance follows.',
   },

@@ -1,6 +1,8 @@
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {parseISO} from 'date-fns/parseISO';
 
+const NEAR_DAY_COUNT = 90;
+
 const dayFormat = new Intl.DateTimeFormat(undefined, {
   day: 'numeric',
   month: 'short',
@@ -23,18 +25,20 @@ export const formatSignedNumber = value => {
   return `${value > 0 ? '+' : '−'}${formatNumber(Math.abs(value))}`;
 };
 
+export const countDaysSince = (isoDate, today) =>
+  differenceInCalendarDays(parseISO(today), parseISO(isoDate));
+
 /**
  * `isoDate` is a timestamp or a local YYYY-MM-DD date, and `today` a local
- * date. The year is shown only when it is not the current one.
+ * date. The year is omitted when it is the current one or the date is near.
  */
 export const formatDate = (isoDate, today) => {
   const date = parseISO(isoDate);
-  const isCurrentYear = date.getFullYear() === parseISO(today).getFullYear();
-  return (isCurrentYear ? dayFormat : dayAndYearFormat).format(date);
+  const isYearImplied =
+    date.getFullYear() === parseISO(today).getFullYear() ||
+    Math.abs(countDaysSince(isoDate, today)) <= NEAR_DAY_COUNT;
+  return (isYearImplied ? dayFormat : dayAndYearFormat).format(date);
 };
-
-export const countDaysSince = (isoDate, today) =>
-  differenceInCalendarDays(parseISO(today), parseISO(isoDate));
 
 export const formatFullDate = isoDate =>
   dayAndYearFormat.format(parseISO(isoDate));

@@ -9,6 +9,7 @@ const ConfirmDialog = ({
   message,
   confirmTitle = strings.common.delete,
   cancelTitle = strings.common.cancel,
+  cancelVariant = 'secondary',
   onClose,
 }) => (
   <Dialog title={title} message={message} onDismiss={() => onClose(false)}>
@@ -18,7 +19,11 @@ const ConfirmDialog = ({
         variant="danger"
         onPress={() => onClose(true)}
       />
-      <Button title={cancelTitle} onPress={() => onClose(false)} />
+      <Button
+        title={cancelTitle}
+        variant={cancelVariant}
+        onPress={() => onClose(false)}
+      />
     </ButtonRow>
   </Dialog>
 );

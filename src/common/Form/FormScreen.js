@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import Button from 'common/Button/Button';
 import Header from 'common/Header/Header';
+import IconText from 'common/IconText/IconText';
 import ScrollArea from 'common/List/ScrollArea';
 import ErrorNotice from 'common/Notice/ErrorNotice';
 import BottomBar from 'common/Screen/BottomBar';
@@ -10,6 +11,7 @@ import Screen from 'common/Screen/Screen';
 import useScreenNavigation from 'hooks/useScreenNavigation';
 import strings from 'localization/en';
 import useStyles from './styles';
+import useAddAnother from './useAddAnother';
 import useFocusedFieldScroll, {
   RevealFieldContext,
 } from './useFocusedFieldScroll';
@@ -19,14 +21,22 @@ const MIN_HEIGHT_FOR_FIXED_FOOTER = 340;
 
 /**
  * A full-screen editor for `draft`, the result of `useDraft`. Saving calls
- * `onSaved`, or closes the screen. `footer` stays above the keyboard.
+ * `onSaved`, or closes the screen. `canAddAnother` adds a button above the
+ * keyboard that saves and starts the next record.
  */
-const FormScreen = ({title, draft, footer, onSaved, children}) => {
+const FormScreen = ({
+  title,
+  draft,
+  canAddAnother = false,
+  onSaved,
+  children,
+}) => {
   const styles = useStyles();
   const navigation = useNavigation();
   const {closeScreen} = useScreenNavigation();
   const {scrollProps, contentRef, revealField, scrollToTop} =
     useFocusedFieldScroll();
+  const {confirmation, saveAndRestart} = useAddAnother(draft);
   const [isFooterFixed, setIsFooterFixed] = useState(true);
 
   // Covers the close button, Android's back button and the iOS swipe.
@@ -35,15 +45,23 @@ const FormScreen = ({title, draft, footer, onSaved, children}) => {
   );
 
   useEffect(() => {
-    if (draft.errorMessage) {
+    if (draft.errorMessage || confirmation) {
       scrollToTop();
     }
-  }, [draft.errorMessage, scrollToTop]);
+  }, [draft.errorMessage, confirmation, scrollToTop]);
 
   const updateFooterPosition = event =>
     setIsFooterFixed(
       event.nativeEvent.layout.height >= MIN_HEIGHT_FOR_FIXED_FOOTER,
     );
+
+  const footer = canAddAnother && (
+    <Button
+      variant="secondary"
+      title={strings.common.saveAndAddAnother}
+      onPress={saveAndRestart}
+    />
+  );
 
   return (
     <Screen>
@@ -57,6 +75,14 @@ const FormScreen = ({title, draft, footer, onSaved, children}) => {
         <ScrollArea {...scrollProps}>
           <View ref={contentRef} collapsable={false} style={styles.fields}>
             <ErrorNotice message={draft.errorMessage} />
+            {confirmation && (
+              <IconText
+                icon="check"
+                color="support"
+                text={confirmation}
+                numberOfLines={1}
+              />
+            )}
             <RevealFieldContext value={revealField}>
               {children}
             </RevealFieldContext>

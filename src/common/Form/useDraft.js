@@ -13,6 +13,7 @@ const DISCARD_DIALOG_PROPS = {
   message: strings.form.discardMessage,
   confirmTitle: strings.form.discard,
   cancelTitle: strings.form.keepEditing,
+  cancelVariant: 'primary',
 };
 
 /**

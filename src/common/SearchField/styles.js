@@ -21,5 +21,5 @@ export default createStylesHook(colors => ({
     fontSize: textVariants.body.fontSize,
     color: colors.text,
   },
-  placeholder: {paddingHorizontal: spacing.sm},
+  placeholder: {marginLeft: spacing.sm, marginRight: spacing.md},
 }));

@@ -98,9 +98,11 @@ const MapTab = () => {
           />
         }
       />
-      <ContentColumn style={styles.buttons}>
-        <ReasonButtons questionId={questionId} pointId={rootPointId} />
-      </ContentColumn>
+      <View style={styles.buttonBar}>
+        <ContentColumn>
+          <ReasonButtons questionId={questionId} pointId={rootPointId} />
+        </ContentColumn>
+      </View>
     </View>
   );
 };

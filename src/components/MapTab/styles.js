@@ -16,7 +16,12 @@ export const ROW_WIDTH_WITHOUT_TEXT =
 
 export default createStylesHook(colors => ({
   tab: {flex: 1},
-  buttons: {paddingVertical: spacing.sm},
+  buttonBar: {
+    paddingVertical: spacing.sm,
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
   unattachedHeader: {marginTop: spacing.xl},
 
   rootButton: {borderRadius: radii.card},

@@ -2,7 +2,6 @@ import {useState} from 'react';
 import {View} from 'react-native';
 import AppText from 'common/AppText/AppText';
 import TextButton from 'common/Button/TextButton';
-import AddAnotherButton from 'common/Form/AddAnotherButton';
 import FormScreen from 'common/Form/FormScreen';
 import useDraft from 'common/Form/useDraft';
 import KindBadge from 'common/KindBadge/KindBadge';
@@ -40,7 +39,7 @@ const NewReason = ({point: parentPoint, params}) => {
     <FormScreen
       title={strings.pointEditor.newTitles[kind]}
       draft={draft}
-      footer={<AddAnotherButton draft={draft} />}>
+      canAddAnother>
       <View style={styles.parent}>
         <KindBadge kind={kind} />
         <AppText

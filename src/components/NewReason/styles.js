@@ -1,14 +1,15 @@
-import {spacing} from 'theme/metrics';
+import {spacing, wrappingRow} from 'theme/metrics';
 import {createStylesHook} from 'theme/useTheme';
+
+const MIN_PARENT_TEXT_WIDTH = 150;
 
 export default createStylesHook(() => ({
   parent: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
+    ...wrappingRow,
+    columnGap: spacing.sm,
     marginTop: -spacing.xs,
     marginBottom: -spacing.md,
   },
-  parentText: {flex: 1},
-  switchButton: {flexShrink: 0, marginRight: -spacing.sm},
+  parentText: {flexGrow: 1, flexBasis: MIN_PARENT_TEXT_WIDTH},
+  switchButton: {marginRight: -spacing.sm},
 }));

@@ -47,7 +47,7 @@ const PointSummary = ({question, point}) => {
       <AppText
         role="heading"
         selectable
-        variant={point.text.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}>
+        variant={point.text.length > MAX_TITLE_LENGTH ? 'bodyMedium' : 'title'}>
         {point.text}
       </AppText>
       <Details style={styles.importance}>

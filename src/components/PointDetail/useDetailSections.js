@@ -72,7 +72,7 @@ const useDetailSections = ({argumentMap, pointGraph, point}) => {
 
   return [
     !isRoot && createParentSection(context, parents),
-    createBalanceSection(context, reasons),
+    createBalanceSection(context, {reasons, isRoot}),
     ...listedKinds.map(kind =>
       createReasonSection(context, {kind, reasons, openReasonMenu}),
     ),

@@ -1,5 +1,4 @@
 import Button from 'common/Button/Button';
-import AddAnotherButton from 'common/Form/AddAnotherButton';
 import FormScreen from 'common/Form/FormScreen';
 import TextField from 'common/Form/TextField';
 import useDraft from 'common/Form/useDraft';
@@ -39,7 +38,7 @@ const TaskEditor = ({
     <FormScreen
       title={task ? strings.tasks.editTitle : strings.tasks.newTitle}
       draft={draft}
-      footer={!task && <AddAnotherButton draft={draft} />}>
+      canAddAnother={!task}>
       <TextField
         control={control}
         name="text"

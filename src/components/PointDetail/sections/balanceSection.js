@@ -5,6 +5,7 @@ import BalanceOverview from 'common/Balance/BalanceOverview';
 import Disclaimer from 'common/Balance/Disclaimer';
 import TextButton from 'common/Button/TextButton';
 import CardRow from 'common/Card/CardRow';
+import SectionHeader from 'common/SectionHeader/SectionHeader';
 import {
   getSignedImportance,
   sumContributors,
@@ -17,10 +18,11 @@ import {ROUTE_LINK_PICKER, ROUTE_WHAT_IF} from 'navigation/routes';
 import ExpansionButton from '../ExpansionButton';
 import useStyles from '../styles';
 
-const BalanceHeader = ({balance}) => {
+const BalanceHeader = ({balance, isRoot}) => {
   const styles = useStyles();
   return (
-    <View style={styles.block}>
+    <View style={isRoot && styles.block}>
+      {!isRoot && <SectionHeader title={strings.balance.title} />}
       <CardRow isFirst style={styles.balanceHeader}>
         {balance.contributors.length > 0 ? (
           <BalanceOverview balance={balance} />
@@ -79,7 +81,10 @@ const BalanceFooter = ({hasContributors, expansion, action}) => {
 const compareByImportance = (left, right) =>
   right.point.importance - left.point.importance;
 
-const createBalanceSection = ({shortenRows, openPointScreen}, reasons) => {
+const createBalanceSection = (
+  {shortenRows, openPointScreen},
+  {reasons, isRoot},
+) => {
   const hasContributors = reasons.length > 0;
   // A shortened list in map order would show only supports.
   const heaviestRows = shortenRows(
@@ -104,7 +109,10 @@ const createBalanceSection = ({shortenRows, openPointScreen}, reasons) => {
     data: expansion ? heaviestRows.data : reasons,
     keyExtractor: reason => reason.link.id,
     header: (
-      <BalanceHeader balance={sumContributors(reasons.map(toContributor))} />
+      <BalanceHeader
+        isRoot={isRoot}
+        balance={sumContributors(reasons.map(toContributor))}
+      />
     ),
     renderItem: ({item}) => <ContributorRow {...item} />,
     footer: (
