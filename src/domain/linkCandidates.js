@@ -14,8 +14,8 @@ const getRank = ({errorCode, isRoot, isUnattached}, isUnattachedFirst) => {
 
 /**
  * Returns `{point, isRoot, isUnattached, errorCode, linkedKind}` per point
- * except `excludedPointId`. `linkedKind` is the kind of an existing link with
- * the excluded point. Valid candidates come first, then oldest first.
+ * except `excludedPointId`. `linkedKind` is the candidate's current kind
+ * under the excluded point, or null. Valid candidates come first, then oldest first.
  */
 const listCandidates = (
   {question, points, links},
@@ -64,11 +64,6 @@ export const listParentCandidates = (argumentMap, childPointId) =>
   listCandidates(argumentMap, {
     excludedPointId: childPointId,
     findError: createParentValidator(argumentMap, childPointId),
-    linkedKinds: new Map(
-      argumentMap.links
-        .filter(link => link.childPointId === childPointId)
-        .map(link => [link.parentPointId, link.kind]),
-    ),
   });
 
 /** The points that a task could be linked to: all of them. */

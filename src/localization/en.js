@@ -264,9 +264,10 @@ const strings = {
       support: 'Already a support here',
       objection: 'Already an objection here',
     },
+    alreadyParent: 'Already under this point',
     currentlyLinked: {
-      support: 'Now a support here',
-      objection: 'Now an objection here',
+      support: 'Currently a support here',
+      objection: 'Currently an objection here',
     },
     invalidReasons: {
       [ErrorCode.CYCLE]: 'Would create a loop',

@@ -1,5 +1,8 @@
 import {useMemo} from 'react';
-import {NavigationContainer} from '@react-navigation/native';
+import {
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import * as screens from 'components/index';
 import {useAccessibilitySettings} from 'hooks/useAccessibilitySettings';
@@ -7,10 +10,12 @@ import {useTheme} from 'theme/useTheme';
 import createNavigationTheme from './createNavigationTheme';
 import QuestionTabs from './QuestionTabs';
 import * as routes from './routes';
+import TransitionTouchBlocker from './TransitionTouchBlocker';
 
 const Stack = createNativeStackNavigator();
 
 const RootNavigator = () => {
+  const navigationRef = useNavigationContainerRef();
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const {isReduceMotionEnabled} = useAccessibilitySettings();
@@ -21,6 +26,7 @@ const RootNavigator = () => {
 
   return (
     <NavigationContainer
+      ref={navigationRef}
       theme={navigationTheme}
       documentTitle={{enabled: false}}>
       <Stack.Navigator screenOptions={getOptions('default')}>
@@ -78,6 +84,7 @@ const RootNavigator = () => {
           />
         </Stack.Group>
       </Stack.Navigator>
+      <TransitionTouchBlocker navigationRef={navigationRef} />
     </NavigationContainer>
   );
 };

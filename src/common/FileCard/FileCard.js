@@ -28,7 +28,7 @@ const FileCard = ({
         <View style={styles.iconFrame}>
           <Icon name={icon} size="large" color="accent" />
         </View>
-        <AppText role="heading" variant="heading">
+        <AppText role="heading" variant="heading" numberOfLines={3}>
           {title}
         </AppText>
       </View>

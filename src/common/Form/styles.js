@@ -4,7 +4,7 @@ import {createStylesHook} from 'theme/useTheme';
 
 export default createStylesHook(colors => ({
   body: {flex: 1},
-  fields: {gap: spacing.lg, paddingTop: spacing.xs},
+  fields: {gap: spacing.lg, paddingTop: spacing.sm},
   footer: {paddingVertical: spacing.sm},
 
   field: {gap: spacing.xs + spacing.xxs},
@@ -31,6 +31,7 @@ export default createStylesHook(colors => ({
   },
   invalidInput: {
     borderColor: colors.danger,
+    backgroundColor: colors.dangerTint,
     boxShadow: `inset 0 0 0 1px ${colors.danger}`,
   },
 }));

@@ -14,7 +14,7 @@ export default createStylesHook(() => ({
   },
   afterControl: {paddingLeft: 0},
   beforeControl: {paddingRight: 0},
-  leadingControl: {paddingLeft: spacing.xs},
+  leadingControl: {alignSelf: 'flex-start', paddingLeft: spacing.xs},
   trailingControl: {paddingRight: spacing.xs},
   content: {flex: 1, gap: spacing.xxs},
   details: {...wrappingRow, columnGap: spacing.sm + spacing.xxs},

@@ -42,6 +42,7 @@ export default createStylesHook(colors => ({
   sheetBody: {flexShrink: 1},
   sheetAction: {paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.md},
   sheetContent: {
+    paddingTop: spacing.xs,
     gap: spacing.md,
     paddingHorizontal: SCREEN_MARGIN,
     paddingBottom: spacing.md,

@@ -10,7 +10,9 @@ import strings from 'localization/en';
 
 const getCaption = ({errorCode, linkedKind, isRoot, isUnattached}) => {
   if (errorCode === ErrorCode.DUPLICATE_LINK) {
-    return strings.picker.alreadyLinked[linkedKind];
+    return linkedKind
+      ? strings.picker.alreadyLinked[linkedKind]
+      : strings.picker.alreadyParent;
   }
   if (errorCode) {
     return strings.picker.invalidReasons[errorCode];

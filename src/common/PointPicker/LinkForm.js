@@ -11,6 +11,7 @@ import Screen from 'common/Screen/Screen';
 import SegmentedControl from 'common/SegmentedControl/SegmentedControl';
 import StateView from 'common/StateView/StateView';
 import {LinkKind} from 'domain/records';
+import useIsPhoneLandscape from 'hooks/useIsPhoneLandscape';
 import useScreenNavigation from 'hooks/useScreenNavigation';
 import useWriteRequest from 'hooks/useWriteRequest';
 import strings from 'localization/en';
@@ -30,6 +31,7 @@ const KIND_OPTIONS = Object.values(LinkKind).map(kind => ({
  */
 const LinkForm = ({texts, candidates, kind, writeLink, onKindChange}) => {
   const {closeScreen} = useScreenNavigation();
+  const isLandscape = useIsPhoneLandscape();
   const [selectedPointId, setSelectedPointId] = useState(null);
   const [errorMessage, setErrorMessage] = useState(null);
   const write = useWriteRequest(setErrorMessage);
@@ -82,18 +84,20 @@ const LinkForm = ({texts, candidates, kind, writeLink, onKindChange}) => {
               onChange={changeKind}
             />
           </PointPicker>
-          <BottomBar>
-            <ErrorNotice message={errorMessage} />
-            <Button
-              title={
-                selectedCandidate?.linkedKind
-                  ? strings.kinds.changeTo[kind]
-                  : texts.submit[kind]
-              }
-              disabled={!selectedCandidate}
-              onPress={submitLink}
-            />
-          </BottomBar>
+          {(!isLandscape || selectedCandidate || errorMessage) && (
+            <BottomBar>
+              <ErrorNotice message={errorMessage} />
+              <Button
+                title={
+                  selectedCandidate?.linkedKind
+                    ? strings.kinds.changeTo[kind]
+                    : texts.submit[kind]
+                }
+                disabled={!selectedCandidate}
+                onPress={submitLink}
+              />
+            </BottomBar>
+          )}
         </>
       )}
     </Screen>

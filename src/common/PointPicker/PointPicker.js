@@ -1,4 +1,4 @@
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useDeferredValue, useMemo, useRef, useState} from 'react';
 import {View} from 'react-native';
 import {getRowEdges} from 'common/Card/CardRow';
 import List from 'common/List/List';
@@ -38,8 +38,21 @@ const PointPicker = ({candidates, selectedPointId, onSelect, children}) => {
   const [query, setQuery] = useState('');
   const filteredCandidates = useFilteredCandidates(candidates, query);
 
+  const listRef = useRef(null);
+  const searchOffsetRef = useRef(0);
+  const [isSearchFocused, setIsSearchFocused] = useState(false);
+
+  // When the keyboard shrinks the list, the field and its results get the room.
+  const revealSearchField = () => {
+    if (isSearchFocused) {
+      listRef.current.scrollToOffset({offset: searchOffsetRef.current});
+    }
+  };
+
   return (
     <List
+      ref={listRef}
+      onLayout={revealSearchField}
       data={filteredCandidates}
       keyExtractor={getCandidateKey}
       renderItem={({item, index}) => (
@@ -57,6 +70,11 @@ const PointPicker = ({candidates, selectedPointId, onSelect, children}) => {
             placeholder={strings.picker.searchPlaceholder}
             value={query}
             onChangeText={setQuery}
+            onFocus={() => setIsSearchFocused(true)}
+            onBlur={() => setIsSearchFocused(false)}
+            onLayout={event => {
+              searchOffsetRef.current = event.nativeEvent.layout.y;
+            }}
           />
         </View>
       }

@@ -6,7 +6,14 @@ import strings from 'localization/en';
 import {useTheme} from 'theme/useTheme';
 import useStyles from './styles';
 
-const SearchField = ({placeholder, value, autoFocus, style, onChangeText}) => {
+const SearchField = ({
+  placeholder,
+  value,
+  style,
+  onChangeText,
+  onLayout,
+  ...inputProps
+}) => {
   const {colors} = useTheme();
   const styles = useStyles();
   const inputRef = useRef(null);
@@ -17,16 +24,16 @@ const SearchField = ({placeholder, value, autoFocus, style, onChangeText}) => {
   };
 
   return (
-    <View style={[styles.field, style]}>
+    <View style={[styles.field, style]} onLayout={onLayout}>
       <Icon name="magnify" />
       <TextInput
+        {...inputProps}
         ref={inputRef}
         role="searchbox"
         aria-label={placeholder}
         placeholder={placeholder}
         placeholderTextColor={colors.textMuted}
         value={value}
-        autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
         disableFullscreenUI

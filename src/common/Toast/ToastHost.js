@@ -33,7 +33,7 @@ const ToastHost = () => {
       type="message"
       config={TOAST_CONFIG}
       position="bottom"
-      bottomOffset={insets.bottom + controlsHeight + spacing.sm}
+      bottomOffset={insets.bottom + controlsHeight + spacing.md}
       animationConfig={transition}
       visibilityTime={
         isScreenReaderEnabled ? SCREEN_READER_ACTION_DURATION : ACTION_DURATION

@@ -10,9 +10,14 @@ import useMenu from 'common/Menu/useMenu';
 import BottomBar from 'common/Screen/BottomBar';
 import Screen from 'common/Screen/Screen';
 import withArgumentMap from 'common/withArgumentMap/withArgumentMap';
-import {compareSnapshots, createContributorSnapshot} from 'domain/decision';
+import {
+  compareSnapshots,
+  createContributorSnapshot,
+  isReviewDue,
+} from 'domain/decision';
 import useOverlay from 'hooks/useOverlay';
 import useScreenNavigation from 'hooks/useScreenNavigation';
+import useToday from 'hooks/useToday';
 import useWriteRequest from 'hooks/useWriteRequest';
 import strings from 'localization/en';
 import {ROUTE_DECISION_EDITOR, ROUTE_REVIEW_EDITOR} from 'navigation/routes';
@@ -31,6 +36,7 @@ const Decision = ({
   const openMenu = useMenu();
   const openOverlay = useOverlay();
   const write = useWriteRequest();
+  const isDue = isReviewDue(decision, useToday());
   const currentSnapshot = useMemo(
     () => createContributorSnapshot(pointGraph),
     [pointGraph],
@@ -98,7 +104,7 @@ const Decision = ({
               ? strings.decision.editReview
               : strings.decision.writeReview
           }
-          variant={decision.reviewedAt ? 'secondary' : 'primary'}
+          variant={isDue ? 'primary' : 'secondary'}
           onPress={() => openScreen(ROUTE_REVIEW_EDITOR, {questionId})}
         />
       </BottomBar>

@@ -26,7 +26,9 @@ const ReviewSection = ({decision}) => {
         {decision.reviewedAt ? (
           <AppText selectable>{decision.reviewNotes}</AppText>
         ) : (
-          <AppText color="textMuted">{strings.decision.reviewPrompt}</AppText>
+          <AppText variant="rowRegular" color="textMuted">
+            {strings.decision.reviewPrompt}
+          </AppText>
         )}
         {dateText && <IconText icon="calendar-blank-outline" text={dateText} />}
       </Card>

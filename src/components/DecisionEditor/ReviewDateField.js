@@ -54,7 +54,7 @@ const ReviewDateField = ({control, savedDate}) => {
           </Touchable>
         ))}
       </View>
-      {field.value && (
+      {field.value !== null && field.value > today && (
         <AppText variant="caption" color="textMuted">
           {strings.decision.reviewHint(formatDate(field.value, today))}
         </AppText>

@@ -7,7 +7,7 @@ export default createStylesHook(() => ({
   parent: {
     ...wrappingRow,
     columnGap: spacing.sm,
-    marginTop: -spacing.xs,
+    marginTop: -spacing.sm,
     marginBottom: -spacing.md,
   },
   parentText: {flexGrow: 1, flexBasis: MIN_PARENT_TEXT_WIDTH},

@@ -1,3 +1,6 @@
+import {View} from 'react-native';
+import TextButton from 'common/Button/TextButton';
+import ErrorNotice from 'common/Notice/ErrorNotice';
 import LoadingView from 'common/StateView/LoadingView';
 import ReadErrorView from 'common/StateView/ReadErrorView';
 import StateView from 'common/StateView/StateView';
@@ -5,6 +8,7 @@ import {isSearchableQuery} from 'domain/searchText';
 import useAnnouncement from 'hooks/useAnnouncement';
 import strings from 'localization/en';
 import {LoadStatus} from 'store/loadStatus';
+import useStyles from './styles';
 
 const NoMatchesView = ({query}) => {
   useAnnouncement(strings.search.noMatchesTitle);
@@ -38,9 +42,17 @@ export const SearchState = ({search, typedQuery, onRetry}) => {
 };
 
 export const NextPageState = ({status, onRetry}) => {
+  const styles = useStyles();
   if (status === LoadStatus.ERROR) {
     return (
-      <ReadErrorView title={strings.search.nextPageFailed} onRetry={onRetry} />
+      <View style={styles.nextPageError}>
+        <ErrorNotice message={strings.search.nextPageFailed} />
+        <TextButton
+          icon="refresh"
+          title={strings.common.retry}
+          onPress={onRetry}
+        />
+      </View>
     );
   }
   return status === LoadStatus.LOADING ? <LoadingView /> : null;

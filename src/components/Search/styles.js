@@ -12,5 +12,6 @@ export default createStylesHook(colors => ({
     marginBottom: spacing.xxs,
   },
   contextText: {flex: 1},
+  nextPageError: {marginTop: spacing.md},
   highlight: {backgroundColor: colors.accentTint},
 }));

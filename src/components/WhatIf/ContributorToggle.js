@@ -50,6 +50,7 @@ const ContributorToggle = ({
         <AppText
           variant="row"
           color={isIncluded ? 'text' : 'textMuted'}
+          numberOfLines={3}
           style={styles.text}>
           {text}
         </AppText>

@@ -5,12 +5,12 @@ export default createStylesHook(() => ({
   header: {gap: spacing.md, paddingBottom: spacing.md},
   toggle: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  text: {flex: 1},
+  text: {flex: 1, paddingTop: spacing.xxs},
   excludedValue: {textDecorationLine: 'line-through'},
   decisive: {
     alignContent: 'center',

@@ -1,10 +1,10 @@
-import {all, put, takeEvery} from 'redux-saga/effects';
+import {all, delay, put, takeEvery} from 'redux-saga/effects';
 import {
   BACKUP_MIME_TYPE,
   getBackupFileName,
   getQuestionBackupFileName,
   MAX_BACKUP_BYTE_COUNT,
-  parseBackup,
+  parseBackupInSteps,
   planRestore,
   serializeBackup,
 } from 'domain/backup';
@@ -20,6 +20,7 @@ import {
 } from './filesActions';
 
 const LAST_BACKUP_KEY = 'lastBackupAt';
+const MAX_BLOCKING_DURATION = 50;
 
 function* readLastBackup() {
   return {lastBackupAt: yield callDataStore('getSetting', LAST_BACKUP_KEY)};
@@ -54,6 +55,21 @@ function* saveBackup(questionId) {
   return isSaved ? {fileName, exportedAt} : null;
 }
 
+/** Parses `text`, and lets the screen update while that takes long. */
+function* parseBackupText(text) {
+  const steps = parseBackupInSteps(text);
+  let resumeTime = Date.now();
+  let step = steps.next();
+  while (!step.done) {
+    if (Date.now() - resumeTime > MAX_BLOCKING_DURATION) {
+      yield delay(0);
+      resumeTime = Date.now();
+    }
+    step = steps.next();
+  }
+  return step.value;
+}
+
 function* createRestorePlan() {
   const file = yield callFileService('pickTextFile', {
     maxByteCount: MAX_BACKUP_BYTE_COUNT,
@@ -61,7 +77,7 @@ function* createRestorePlan() {
   if (!file) {
     return null;
   }
-  const {exportedAt, records} = parseBackup(file.text);
+  const {exportedAt, records} = yield* parseBackupText(file.text);
   // An undo after this point would outdate the plan.
   yield put(undoOfferWithdrawn());
   const storedRecords = yield callDataStore('exportRecords', {
