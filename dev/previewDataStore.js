@@ -3,14 +3,6 @@ import {createSqliteDataStore} from 'services/database/sqliteDataStore';
 import {buildDataset} from './datasets';
 import {createSqlJsConnection} from './sqlJsConnection';
 
-/** Returns the bytes of `database` and leaves it usable. */
-const exportDatabase = database => {
-  const bytes = database.export();
-  // export() closes and reopens the database, which resets its pragmas.
-  database.exec('PRAGMA foreign_keys = ON');
-  return bytes;
-};
-
 /** Returns the bytes of a new database that contains `records`. */
 const createSeedBytes = async (SQL, records) => {
   const database = new SQL.Database();
@@ -35,7 +27,7 @@ const createPersistentConnection = (SQL, storageKey) => {
   const execute = async (sql, parameters) => {
     const rows = await connection.execute(sql, parameters);
     if (sql === 'COMMIT') {
-      await set(storageKey, exportDatabase(database));
+      await set(storageKey, database.export());
     }
     return rows;
   };

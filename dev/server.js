@@ -32,7 +32,7 @@ const startServer = async ({
   port,
   isProduction = false,
   shouldWatch = true,
-  reporter = metroConfig.reporter,
+  reporter = {update: () => {}},
 }) => {
   const bundlePath = getBundlePath(isProduction);
   const metro = await Metro.createConnectMiddleware(

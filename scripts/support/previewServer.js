@@ -1,7 +1,5 @@
 const {startServer} = require('../../dev/server');
 
-const SILENT_REPORTER = {update: () => {}};
-
 /**
  * Serves the preview on a free loopback port and resolves with `{url, stop}`.
  * It builds the bundle first, so page loads do not include the build time and
@@ -12,7 +10,6 @@ const startPreviewServer = async ({isProduction = false} = {}) => {
     port: 0,
     isProduction,
     shouldWatch: false,
-    reporter: SILENT_REPORTER,
   });
   const response = await fetch(bundleUrl);
   const body = await response.text();
@@ -23,4 +20,12 @@ const startPreviewServer = async ({isProduction = false} = {}) => {
   return {url, stop};
 };
 
-module.exports = {startPreviewServer};
+/** `parameters` are the preview's URL parameters; undefined ones are omitted. */
+const buildPreviewUrl = (serverUrl, parameters) => {
+  const entries = Object.entries(parameters).filter(
+    ([, value]) => value !== undefined,
+  );
+  return `${serverUrl}/?${new URLSearchParams(entries)}`;
+};
+
+module.exports = {buildPreviewUrl, startPreviewServer};
