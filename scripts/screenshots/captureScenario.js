@@ -1,8 +1,9 @@
 const path = require('path');
 const {openPage} = require('../support/browser');
+const {buildPreviewUrl} = require('../support/previewServer');
 const {
   getScrollPosition,
-  scrollTo,
+  setScrollOffset,
   scrollToEnd,
   waitForIdle,
 } = require('../support/scrolling');
@@ -13,13 +14,6 @@ const {enlargeText} = require('./largeText');
 const COLOR_SCHEMES = ['light', 'dark'];
 // A scroll view that overflows by less has only its padding out of view.
 const MIN_HIDDEN_HEIGHT = 16;
-
-const buildUrl = (serverUrl, {dataset, fault}) =>
-  `${serverUrl}/?${new URLSearchParams({
-    persist: false,
-    ...(dataset && {dataset}),
-    ...(fault && {fault}),
-  })}`;
 
 /** Keeps toasts on screen, by dropping every timer of 2 seconds or more. */
 const disableLongTimers = page =>
@@ -48,7 +42,7 @@ const captureViewport = async (page, {scenario, viewport, ...output}) => {
     await showKeyboard(viewport)(page);
     return captureColorSchemes(page, output);
   }
-  await scrollTo(0)(page);
+  await setScrollOffset(0)(page);
   const fileNames = await captureColorSchemes(page, output);
   const {maxOffset} = await getScrollPosition(page);
   if (scenario.shouldSkipEnd || maxOffset <= MIN_HIDDEN_HEIGHT) {
@@ -83,10 +77,17 @@ const captureScenario = async (
   scenario,
   {browser, serverUrl, outputDirectory, deviceScaleFactor},
 ) => {
-  const {name, steps = [], expectedText, expectedError} = scenario;
+  const {
+    name,
+    dataset,
+    fault,
+    steps = [],
+    expectedText,
+    expectedError,
+  } = scenario;
   const {page, errors} = await openPage(
     browser,
-    buildUrl(serverUrl, scenario),
+    buildPreviewUrl(serverUrl, {dataset, fault, persist: false}),
     {deviceScaleFactor, reducedMotion: 'reduce'},
   );
   try {

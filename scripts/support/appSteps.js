@@ -14,9 +14,12 @@ const {
 
 const SEARCH_LABEL = 'Search points, notes and sources';
 
+/** Presses the button `name`, and waits until its form closes. */
+const submitForm = name => chainSteps(pressControl(name), waitForRemoval(name));
+
 const goBack = pressControl('Back');
 const pressSave = pressControl('Save');
-const saveForm = chainSteps(pressSave, waitForRemoval('Save'));
+const saveForm = submitForm('Save');
 const openActionsTab = pressControl('Actions', 'tab');
 const openRootPoint = pressControl(/^Main question, /);
 
@@ -54,9 +57,21 @@ const addReason = (kind, text, importance) =>
     saveForm,
   );
 
+const openLinkPicker = pointText =>
+  chainSteps(openPoint(pointText), choosePointOption('Link existing point'));
+
+const chooseCandidate = text => chooseOption(matchPrefix(text));
+
+const filterCandidates = query =>
+  fillField('Search this question’s points', query, 'searchbox');
+
+const openWhatIf = chainSteps(openRootPoint, pressControl('What if?'));
+
+const toggleContributor = text => pressControl(matchPrefix(text), 'checkbox');
+
 const openSearch = pressControl(SEARCH_LABEL);
 
-const searchFor = query =>
+const searchText = query =>
   chainSteps(openSearch, fillField(SEARCH_LABEL, query, 'searchbox'));
 
 const openBackupScreen = chooseLibraryOption('Back up and restore');
@@ -93,23 +108,29 @@ const chooseBackupFile = file => async page => {
 module.exports = {
   addReason,
   chooseBackupFile,
+  chooseCandidate,
   chooseDecisionOption,
   chooseLibraryOption,
   choosePointOption,
   chooseQuestionOption,
   createQuestion,
   downloadFile,
+  filterCandidates,
   goBack,
   openActionsTab,
   openBackupScreen,
+  openLinkPicker,
   openPoint,
   openQuestion,
   openQuestionRowMenu,
   openReasonMenu,
   openRootPoint,
   openSearch,
+  openWhatIf,
   pressSave,
   saveForm,
   SEARCH_LABEL,
-  searchFor,
+  searchText,
+  submitForm,
+  toggleContributor,
 };

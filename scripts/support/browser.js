@@ -1,6 +1,7 @@
 const fs = require('fs');
 const path = require('path');
 const {chromium} = require('playwright-core');
+const {VIEWPORTS} = require('./viewports');
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
@@ -13,7 +14,8 @@ const CHROMIUM_FLAGS = [
   '--disable-sync',
 ];
 
-const PHONE_VIEWPORT = {width: 390, height: 844};
+// Long enough for a slow machine to seed the largest dataset.
+const STEP_TIMEOUT = 60 * 1000;
 
 const findChromium = () => {
   const {CHROMIUM_PATH, PATH} = process.env;
@@ -42,10 +44,12 @@ const launchBrowser = () =>
  * uncaught exception. `contextOptions` are those of `browser.newPage`.
  */
 const openPage = async (browser, url, contextOptions = {}) => {
+  const {width, height} = VIEWPORTS.phone;
   const page = await browser.newPage({
-    viewport: PHONE_VIEWPORT,
+    viewport: {width, height},
     ...contextOptions,
   });
+  page.setDefaultTimeout(STEP_TIMEOUT);
   const errors = [];
   page.on('console', message => {
     if (message.type() === 'error') {
@@ -57,4 +61,4 @@ const openPage = async (browser, url, contextOptions = {}) => {
   return {page, errors};
 };
 
-module.exports = {launchBrowser, openPage};
+module.exports = {launchBrowser, openPage, STEP_TIMEOUT};

@@ -53,7 +53,7 @@ const updateScrollView = (page, offset) =>
 
 const getScrollPosition = page => updateScrollView(page);
 
-const scrollTo = offset => async page => {
+const setScrollOffset = offset => async page => {
   await updateScrollView(page, offset);
   await waitForIdle(page);
 };
@@ -62,9 +62,9 @@ const scrollTo = offset => async page => {
 const scrollToEnd = async page => {
   let position = await getScrollPosition(page);
   while (position.maxOffset - position.offset > 1) {
-    await scrollTo(position.maxOffset)(page);
+    await setScrollOffset(position.maxOffset)(page);
     position = await getScrollPosition(page);
   }
 };
 
-module.exports = {getScrollPosition, scrollTo, scrollToEnd, waitForIdle};
+module.exports = {getScrollPosition, setScrollOffset, scrollToEnd, waitForIdle};

@@ -15,6 +15,8 @@ const chainSteps =
     return result;
   };
 
+const reloadPage = page => page.reload();
+
 const waitForText = text => page => locateText(page, text).waitFor();
 
 const waitForControl = (name, role) => page =>
@@ -59,6 +61,7 @@ module.exports = {
   fillField,
   longPressButton,
   pressControl,
+  reloadPage,
   waitForControl,
   waitForRemoval,
   waitForText,

@@ -4,13 +4,13 @@ const {
 } = require('../../support/appSteps');
 const {chainSteps, pressControl} = require('../../support/steps');
 const {
-  inChain,
-  inEmpty,
-  inFourDayWeek,
-  inLongestText,
-  inNewQuestion,
-  inSample,
-  inWasher,
+  startInChain,
+  startInEmpty,
+  startInFourDayWeek,
+  startInLongestText,
+  startInNewQuestion,
+  startInSample,
+  startInWasher,
 } = require('./builders');
 
 const startBackup = chainSteps(openBackupScreen, pressControl('Back up now'));
@@ -20,43 +20,52 @@ const openShare = chooseQuestionOption('Share as text');
 const includeNotes = pressControl('Include notes', 'checkbox');
 
 module.exports = {
-  'backup-empty-library': inEmpty([openBackupScreen], 'Once you have'),
-  'backup-sample': inSample([openBackupScreen], 'No backup yet'),
-  'backup-date-loading': inSample([openBackupScreen], 'Loading', {
+  'backup-empty-library': startInEmpty([openBackupScreen], 'Once you have'),
+  'backup-sample': startInSample([openBackupScreen], 'No backup yet'),
+  'backup-date-loading': startInSample([openBackupScreen], 'Loading', {
     fault: 'hang:getSetting',
   }),
-  'backup-date-read-error': inSample([openBackupScreen], 'Couldn’t read', {
+  'backup-date-read-error': startInSample([openBackupScreen], 'Couldn’t read', {
     fault: 'fail:getSetting',
   }),
-  'backup-saving': inSample([startBackup], 'Saving…', {
+  'backup-saving': startInSample([startBackup], 'Saving…', {
     fault: 'hang:saveTextFile',
   }),
-  'backup-saved': inSample([startBackup], 'Last backup: Today'),
-  'backup-write-error': inSample([startBackup], 'Couldn’t save the file', {
+  'backup-saved': startInSample([startBackup], 'Last backup: Today'),
+  'backup-write-error': startInSample([startBackup], 'Couldn’t save the file', {
     fault: 'fail:saveTextFile',
   }),
-  'backup-too-large': inSample([startBackup], 'one at a time', {
+  'backup-too-large': startInSample([startBackup], 'one at a time', {
     fault: 'backupTooLarge',
   }),
 
-  'question-backup-sample': inWasher([openQuestionBackup], 'Save file'),
-  'question-backup-longest': inLongestText([openQuestionBackup], 'Save file'),
-  'question-backup-saved': inWasher([saveQuestion], 'Backup saved'),
-  'question-backup-write-error': inWasher([saveQuestion], 'Couldn’t save', {
-    fault: 'fail:saveTextFile',
-  }),
+  'question-backup-sample': startInWasher([openQuestionBackup], 'Save file'),
+  'question-backup-longest': startInLongestText(
+    [openQuestionBackup],
+    'Save file',
+  ),
+  'question-backup-saved': startInWasher([saveQuestion], 'Backup saved'),
+  'question-backup-write-error': startInWasher(
+    [saveQuestion],
+    'Couldn’t save',
+    {
+      fault: 'fail:saveTextFile',
+    },
+  ),
 
-  'share-empty': inNewQuestion([openShare], 'Preview'),
-  'share-sample': inWasher([openShare], 'Preview'),
-  'share-decided': inFourDayWeek([openShare, includeNotes], 'Notes:'),
-  'share-longest': inLongestText([openShare, includeNotes], 'Notes:'),
-  'share-error': inWasher(
+  'share-empty': startInNewQuestion([openShare], 'Preview'),
+  'share-sample': startInWasher([openShare], 'Preview'),
+  'share-decided': startInFourDayWeek([openShare, includeNotes], 'Notes:'),
+  'share-longest': startInLongestText([openShare, includeNotes], 'Notes:'),
+  'share-error': startInWasher(
     [openShare, pressControl('Share')],
     'Couldn’t share',
     {fault: 'fail:shareText'},
   ),
-  'share-too-long': inChain([openShare], 'too long', {shouldSkipEnd: true}),
-  'share-too-long-saved': inChain(
+  'share-too-long': startInChain([openShare], 'too long', {
+    shouldSkipEnd: true,
+  }),
+  'share-too-long-saved': startInChain(
     [openShare, pressControl('Save as text file')],
     'Text file saved',
     {shouldSkipEnd: true},

@@ -21,7 +21,7 @@ const SAVE_FAILED = "Couldn't save, try again";
 const waitForSpinner = page =>
   page.getByRole('progressbar').locator('svg').first().waitFor();
 
-/** Returns a function that describes a scenario on `dataset`. */
+/** Returns `(steps, expectedText, options) => scenario` for `dataset`. */
 const createBuilder =
   (dataset, ...initialSteps) =>
   (steps, expectedText, options) => ({
@@ -32,23 +32,32 @@ const createBuilder =
   });
 
 /** The builders for scenarios that start in the Library. */
-const inEmpty = createBuilder(null);
-const inSample = createBuilder('sample');
-const inSingle = createBuilder('single');
-const inExtreme = createBuilder('extreme');
-const inMany = createBuilder('many');
+const startInEmpty = createBuilder(undefined);
+const startInSample = createBuilder('sample');
+const startInSingle = createBuilder('single');
+const startInExtreme = createBuilder('extreme');
+const startInMany = createBuilder('many');
 
 /** The builders for scenarios that start on a question's map. */
-const inNewQuestion = createBuilder(null, createQuestion('Get a dog?'));
-const inWasher = createBuilder('sample', openQuestion(WASHER));
-const inLisbon = createBuilder('sample', openQuestion(LISBON));
-const inFourDayWeek = createBuilder('sample', openQuestion(FOUR_DAY_WEEK));
-const inEBike = createBuilder('single', openQuestion(E_BIKE));
-const inLongestText = createBuilder('extreme', openQuestion(LONGEST_TEXT));
-const inTwelveLevels = createBuilder('extreme', openQuestion(TWELVE_LEVELS));
-const inFortyReasons = createBuilder('extreme', openQuestion(FORTY_REASONS));
-const inSixParents = createBuilder('extreme', openQuestion(SIX_PARENTS));
-const inChain = createBuilder('chain', openQuestion(CHAIN));
+const startInNewQuestion = createBuilder(
+  undefined,
+  createQuestion('Get a dog?'),
+);
+const startInWasher = createBuilder('sample', openQuestion(WASHER));
+const startInLisbon = createBuilder('sample', openQuestion(LISBON));
+const startInFourDayWeek = createBuilder('sample', openQuestion(FOUR_DAY_WEEK));
+const startInEBike = createBuilder('single', openQuestion(E_BIKE));
+const startInLongestText = createBuilder('extreme', openQuestion(LONGEST_TEXT));
+const startInTwelveLevels = createBuilder(
+  'extreme',
+  openQuestion(TWELVE_LEVELS),
+);
+const startInFortyReasons = createBuilder(
+  'extreme',
+  openQuestion(FORTY_REASONS),
+);
+const startInSixParents = createBuilder('extreme', openQuestion(SIX_PARENTS));
+const startInChain = createBuilder('chain', openQuestion(CHAIN));
 
 /**
  * Returns the scenarios that every form has, named `${name}-STATE`. `steps`
@@ -87,21 +96,21 @@ const describeFormStates = (
 
 module.exports = {
   describeFormStates,
-  inChain,
-  inEBike,
-  inEmpty,
-  inExtreme,
-  inFortyReasons,
-  inFourDayWeek,
-  inLisbon,
-  inLongestText,
-  inMany,
-  inNewQuestion,
-  inSample,
-  inSingle,
-  inSixParents,
-  inTwelveLevels,
-  inWasher,
+  startInChain,
+  startInEBike,
+  startInEmpty,
+  startInExtreme,
+  startInFortyReasons,
+  startInFourDayWeek,
+  startInLisbon,
+  startInLongestText,
+  startInMany,
+  startInNewQuestion,
+  startInSample,
+  startInSingle,
+  startInSixParents,
+  startInTwelveLevels,
+  startInWasher,
   SAVE_FAILED,
   waitForSpinner,
 };

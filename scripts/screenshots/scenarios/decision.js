@@ -12,9 +12,9 @@ const {
 } = require('../../support/steps');
 const {
   describeFormStates,
-  inFourDayWeek,
-  inLongestText,
-  inWasher,
+  startInFourDayWeek,
+  startInLongestText,
+  startInWasher,
 } = require('./builders');
 
 const openRecordForm = chooseQuestionOption('Record decision');
@@ -36,35 +36,38 @@ const fillDecision = chainSteps(
 );
 
 module.exports = {
-  'decision-unchanged': inWasher([fillDecision, saveForm], 'Review planned'),
-  'decision-review-due': inFourDayWeek([openDecision], 'Changed since'),
-  'decision-reviewed': inFourDayWeek(
+  'decision-unchanged': startInWasher(
+    [fillDecision, saveForm],
+    'Review planned',
+  ),
+  'decision-review-due': startInFourDayWeek([openDecision], 'Changed since'),
+  'decision-reviewed': startInFourDayWeek(
     [openReviewForm, fillField('Your review', REVIEW), saveForm],
     'Edit review',
   ),
-  'decision-longest': inLongestText([openDecision], 'Longest rationale'),
-  'decision-menu': inFourDayWeek(
+  'decision-longest': startInLongestText([openDecision], 'Longest rationale'),
+  'decision-menu': startInFourDayWeek(
     [openDecision, pressControl('Decision options')],
     'Remove decision',
   ),
-  'decision-remove': inFourDayWeek([openRemoval], 'Remove this decision?'),
-  'decision-removed-toast': inFourDayWeek(
+  'decision-remove': startInFourDayWeek([openRemoval], 'Remove this decision?'),
+  'decision-removed-toast': startInFourDayWeek(
     [openRemoval, answerDialog('Remove')],
     'Decision removed',
   ),
 
-  'decision-editor-new': inWasher([openRecordForm], CHOICE_LABEL),
-  'decision-editor-filled': inWasher([fillDecision], 'will show'),
-  'decision-editor-saved': inFourDayWeek(
+  'decision-editor-new': startInWasher([openRecordForm], CHOICE_LABEL),
+  'decision-editor-filled': startInWasher([fillDecision], 'will show'),
+  'decision-editor-saved': startInFourDayWeek(
     [openDecision, pressControl('Edit')],
     'Edit decision',
   ),
-  'decision-editor-longest': inLongestText(
+  'decision-editor-longest': startInLongestText(
     [openDecision, pressControl('Edit')],
     '200/200',
   ),
   ...describeFormStates('decision-editor', {
-    buildScenario: inWasher,
+    buildScenario: startInWasher,
     steps: [openRecordForm],
     label: CHOICE_LABEL,
     text: CHOICE,
@@ -72,13 +75,13 @@ module.exports = {
     requiredText: 'Write what you chose first',
   }),
 
-  'review-editor-empty': inFourDayWeek([openReviewForm], 'Your review'),
-  'review-editor-longest': inLongestText(
+  'review-editor-empty': startInFourDayWeek([openReviewForm], 'Your review'),
+  'review-editor-longest': startInLongestText(
     [openDecision, pressControl('Edit review')],
     'Your review',
   ),
   ...describeFormStates('review-editor', {
-    buildScenario: inFourDayWeek,
+    buildScenario: startInFourDayWeek,
     steps: [openReviewForm],
     label: 'Your review',
     text: REVIEW,

@@ -17,12 +17,12 @@ const {
 } = require('../../support/steps');
 const {
   describeFormStates,
-  inEmpty,
-  inExtreme,
-  inMany,
-  inSample,
-  inSingle,
   SAVE_FAILED,
+  startInEmpty,
+  startInExtreme,
+  startInMany,
+  startInSample,
+  startInSingle,
   waitForSpinner,
 } = require('./builders');
 
@@ -35,44 +35,50 @@ const deleteWasher = chainSteps(openDelete(WASHER), answerDialog('Delete'));
 const openAbout = chooseLibraryOption('About');
 
 module.exports = {
-  'library-loading': inEmpty([waitForSpinner], 'Questions', {
+  'library-loading': startInEmpty([waitForSpinner], 'Questions', {
     fault: 'hang:listQuestionSummaries',
   }),
-  'library-read-error': inEmpty([], 'Couldn’t load', {
+  'library-read-error': startInEmpty([], 'Couldn’t load', {
     fault: 'fail:listQuestionSummaries',
   }),
-  'library-empty': inEmpty([], 'No questions yet'),
-  'library-one': inSingle([], E_BIKE),
-  'library-sample': inSample([], WASHER),
-  'library-review-due': inSample([chooseOption(/^Review due/)], FOUR_DAY_WEEK),
-  'library-many': inMany([], 'Accept proposal 1?', {shouldSkipEnd: true}),
-  'library-longest': inExtreme([], LONGEST_TEXT),
-  'library-menu': inSample([pressControl('More options')], 'About'),
-  'library-row-menu': inSample([openQuestionRowMenu(WASHER)], 'Rename'),
-  'library-delete': inSample([openDelete(WASHER)], 'Delete this question?'),
-  'library-delete-longest': inExtreme(
+  'library-empty': startInEmpty([], 'No questions yet'),
+  'library-one': startInSingle([], E_BIKE),
+  'library-sample': startInSample([], WASHER),
+  'library-review-due': startInSample(
+    [chooseOption(/^Review due/)],
+    FOUR_DAY_WEEK,
+  ),
+  'library-many': startInMany([], 'Accept proposal 1?', {shouldSkipEnd: true}),
+  'library-longest': startInExtreme([], LONGEST_TEXT),
+  'library-menu': startInSample([pressControl('More options')], 'About'),
+  'library-row-menu': startInSample([openQuestionRowMenu(WASHER)], 'Rename'),
+  'library-delete': startInSample(
+    [openDelete(WASHER)],
+    'Delete this question?',
+  ),
+  'library-delete-longest': startInExtreme(
     [openDelete(LONGEST_TEXT)],
     'Delete this question?',
   ),
-  'library-undo-toast': inSample([deleteWasher], 'Question deleted'),
-  'library-write-error-toast': inSample([deleteWasher], SAVE_FAILED, {
+  'library-undo-toast': startInSample([deleteWasher], 'Question deleted'),
+  'library-write-error-toast': startInSample([deleteWasher], SAVE_FAILED, {
     fault: 'fail:writes',
   }),
 
-  'new-question-empty': inEmpty([openNewQuestion], 'Tip:'),
+  'new-question-empty': startInEmpty([openNewQuestion], 'Tip:'),
   ...describeFormStates('new-question', {
-    buildScenario: inSample,
+    buildScenario: startInSample,
     steps: [openNewQuestion],
     label: 'Question',
     text: 'Get a dog?',
     maxLength: 200,
     requiredText: 'Write your question first',
   }),
-  'rename-sample': inSample([openRename(WASHER)], 'Rename question'),
-  'rename-longest': inExtreme([openRename(LONGEST_TEXT)], '200/200'),
+  'rename-sample': startInSample([openRename(WASHER)], 'Rename question'),
+  'rename-longest': startInExtreme([openRename(LONGEST_TEXT)], '200/200'),
 
-  'about-screen': inEmpty([openAbout], 'How the balance works'),
-  'about-license': inEmpty(
+  'about-screen': startInEmpty([openAbout], 'How the balance works'),
+  'about-license': startInEmpty(
     [openAbout, pressControl('Read the Open Font License')],
     'PREAMBLE',
   ),

@@ -13,57 +13,63 @@ const {
   waitForControl,
 } = require('../../support/steps');
 const {
-  inChain,
-  inEBike,
-  inFortyReasons,
-  inFourDayWeek,
-  inLisbon,
-  inLongestText,
-  inNewQuestion,
-  inSixParents,
-  inTwelveLevels,
-  inWasher,
   SAVE_FAILED,
+  startInChain,
+  startInEBike,
+  startInFortyReasons,
+  startInFourDayWeek,
+  startInLisbon,
+  startInLongestText,
+  startInNewQuestion,
+  startInSixParents,
+  startInTwelveLevels,
+  startInWasher,
   waitForSpinner,
 } = require('./builders');
 
 const unlinkCost = chainSteps(openReasonMenu(COST), chooseMenuItem('Unlink'));
 
 module.exports = {
-  'map-loading': inWasher([waitForSpinner], null, {
+  'map-loading': startInWasher([waitForSpinner], null, {
     fault: 'hang:getArgumentMap',
   }),
-  'map-read-error': inWasher([], 'Couldn’t open this question', {
+  'map-read-error': startInWasher([], 'Couldn’t open this question', {
     fault: 'fail:getArgumentMap',
   }),
-  'map-missing': inWasher([], 'no longer exists', {fault: 'missing'}),
-  'map-empty': inNewQuestion([], 'What speaks for it'),
-  'map-one': inEBike([], 'The commute'),
-  'map-sample': inWasher([], COST),
-  'map-nested': inLisbon([], 'I would lead a team'),
-  'map-collapsed': inWasher([
+  'map-missing': startInWasher([], 'no longer exists', {fault: 'missing'}),
+  'map-empty': startInNewQuestion([], 'What speaks for it'),
+  'map-one': startInEBike([], 'The commute'),
+  'map-sample': startInWasher([], COST),
+  'map-nested': startInLisbon([], 'I would lead a team'),
+  'map-collapsed': startInWasher([
     pressControl(`Collapse ${LANDFILL}`),
     waitForControl(`Expand ${LANDFILL}`),
   ]),
-  'map-decided': inFourDayWeek([], /review due/i),
-  'map-longest': inLongestText([], LONGEST_POINT),
-  'map-twelve-levels': inTwelveLevels([], 'Level 12.'),
-  'map-forty-reasons': inFortyReasons([], 'Reason 4 of forty'),
-  'map-six-parents': inSixParents([], 'shown above'),
-  'map-chain': inChain([], 'Step 2', {shouldSkipEnd: true}),
-  'map-question-menu': inWasher(
+  'map-decided': startInFourDayWeek([], /review due/i),
+  'map-longest': startInLongestText([], LONGEST_POINT),
+  'map-twelve-levels': startInTwelveLevels([], 'Level 12.'),
+  'map-forty-reasons': startInFortyReasons([], 'Reason 4 of forty'),
+  'map-six-parents': startInSixParents([], 'shown above'),
+  'map-chain': startInChain([], 'Step 2', {shouldSkipEnd: true}),
+  'map-question-menu': startInWasher(
     [pressControl('Question options')],
     'Share as text',
   ),
-  'map-reason-menu': inWasher([openReasonMenu(COST)], 'Unlink'),
-  'map-reason-menu-shared': inWasher([openReasonMenu(QUOTE)], 'Shared by 2'),
-  'map-reason-menu-unattached': inWasher([openReasonMenu(SALES)], 'Attach to…'),
-  'map-reason-menu-longest': inLongestText(
+  'map-reason-menu': startInWasher([openReasonMenu(COST)], 'Unlink'),
+  'map-reason-menu-shared': startInWasher(
+    [openReasonMenu(QUOTE)],
+    'Shared by 2',
+  ),
+  'map-reason-menu-unattached': startInWasher(
+    [openReasonMenu(SALES)],
+    'Attach to…',
+  ),
+  'map-reason-menu-longest': startInLongestText(
     [openReasonMenu(LONGEST_POINT)],
     'Unlink',
   ),
-  'map-undo-toast': inWasher([unlinkCost], 'Reason unlinked'),
-  'map-write-error-toast': inWasher([unlinkCost], SAVE_FAILED, {
+  'map-undo-toast': startInWasher([unlinkCost], 'Reason unlinked'),
+  'map-write-error-toast': startInWasher([unlinkCost], SAVE_FAILED, {
     fault: 'fail:writes',
   }),
 };

@@ -1,82 +1,82 @@
 const {
-  choosePointOption,
-  openPoint,
+  chooseCandidate,
+  filterCandidates,
+  openLinkPicker,
   openReasonMenu,
-  openRootPoint,
 } = require('../../support/appSteps');
 const {
   AGE,
   COST,
+  E_BIKE,
   LONGEST_POINT,
   QUOTE,
   SALES,
   WASHER,
 } = require('../../support/datasetTexts');
-const {matchPrefix} = require('../../support/locators');
+const {chooseMenuItem, pressControl} = require('../../support/steps');
 const {
-  chainSteps,
-  chooseMenuItem,
-  chooseOption,
-  fillField,
-  pressControl,
-} = require('../../support/steps');
-const {
-  inEBike,
-  inFortyReasons,
-  inLongestText,
-  inNewQuestion,
-  inWasher,
   SAVE_FAILED,
+  startInEBike,
+  startInFortyReasons,
+  startInLongestText,
+  startInNewQuestion,
+  startInWasher,
 } = require('./builders');
 
-const openRootPicker = chainSteps(
-  openRootPoint,
-  choosePointOption('Link existing point'),
-);
-const openPicker = text =>
-  chainSteps(openPoint(text), choosePointOption('Link existing point'));
-const chooseCandidate = text => chooseOption(matchPrefix(text));
-const filterCandidates = query =>
-  fillField('Search this question’s points', query, 'searchbox');
-
 module.exports = {
-  'link-picker-empty': inNewQuestion([openRootPicker], 'No other points yet'),
-  'link-picker-one': inEBike([openRootPicker], 'Already a support here'),
-  'link-picker-sample': inWasher([openPicker(AGE)], 'Link as support'),
-  'link-picker-selected': inWasher(
-    [openPicker(AGE), chooseCandidate(SALES)],
+  'link-picker-empty': startInNewQuestion(
+    [openLinkPicker('Get a dog?')],
+    'No other points yet',
+  ),
+  'link-picker-one': startInEBike(
+    [openLinkPicker(E_BIKE)],
+    'Already a support here',
+  ),
+  'link-picker-sample': startInWasher([openLinkPicker(AGE)], 'Link as support'),
+  'link-picker-selected': startInWasher(
+    [openLinkPicker(AGE), chooseCandidate(SALES)],
     'Link as support',
   ),
-  'link-picker-change-kind': inWasher(
-    [openPicker(AGE), chooseCandidate(QUOTE)],
+  'link-picker-change-kind': startInWasher(
+    [openLinkPicker(AGE), chooseCandidate(QUOTE)],
     'Change to support',
   ),
-  'link-picker-loop': inWasher(
-    [openPicker(QUOTE), chooseCandidate(COST)],
+  'link-picker-loop': startInWasher(
+    [openLinkPicker(QUOTE), chooseCandidate(COST)],
     'This link would create a loop.',
   ),
-  'link-picker-no-matches': inWasher(
-    [openPicker(AGE), filterCandidates('dryer')],
+  'link-picker-no-matches': startInWasher(
+    [openLinkPicker(AGE), filterCandidates('dryer')],
     'No matching points',
   ),
-  'link-picker-keyboard': inWasher(
-    [openPicker(AGE), filterCandidates('parts')],
+  'link-picker-keyboard': startInWasher(
+    [openLinkPicker(AGE), filterCandidates('parts')],
     'Spare parts',
     {hasKeyboard: true},
   ),
-  'link-picker-many': inFortyReasons([openPicker('Reason 4 of')], 'Link as'),
-  'link-picker-longest': inLongestText([openPicker(LONGEST_POINT)], 'Link as'),
-  'link-picker-write-error': inWasher(
-    [openPicker(AGE), chooseCandidate(SALES), pressControl('Link as support')],
+  'link-picker-many': startInFortyReasons(
+    [openLinkPicker('Reason 4 of')],
+    'Link as',
+  ),
+  'link-picker-longest': startInLongestText(
+    [openLinkPicker(LONGEST_POINT)],
+    'Link as',
+  ),
+  'link-picker-write-error': startInWasher(
+    [
+      openLinkPicker(AGE),
+      chooseCandidate(SALES),
+      pressControl('Link as support'),
+    ],
     SAVE_FAILED,
     {fault: 'fail:writes'},
   ),
 
-  'parent-picker-move': inWasher(
+  'parent-picker-move': startInWasher(
     [openReasonMenu(COST), chooseMenuItem('Move to…')],
     'Move as support',
   ),
-  'parent-picker-attach': inWasher(
+  'parent-picker-attach': startInWasher(
     [
       openReasonMenu(SALES),
       chooseMenuItem('Attach to…'),

@@ -2,7 +2,7 @@ const {
   choosePointOption,
   openPoint,
   openRootPoint,
-  searchFor,
+  searchText,
 } = require('../../support/appSteps');
 const {
   AGE,
@@ -12,14 +12,14 @@ const {
 } = require('../../support/datasetTexts');
 const {answerDialog, chainSteps, pressControl} = require('../../support/steps');
 const {
-  inEBike,
-  inFortyReasons,
-  inFourDayWeek,
-  inLongestText,
-  inNewQuestion,
-  inSample,
-  inSixParents,
-  inWasher,
+  startInEBike,
+  startInFortyReasons,
+  startInFourDayWeek,
+  startInLongestText,
+  startInNewQuestion,
+  startInSample,
+  startInSixParents,
+  startInWasher,
 } = require('./builders');
 
 const openDelete = chainSteps(
@@ -28,35 +28,44 @@ const openDelete = chainSteps(
 );
 
 module.exports = {
-  'point-root-empty': inNewQuestion([openRootPoint], 'No reasons yet'),
-  'point-root-one': inEBike([openRootPoint], 'For 4'),
-  'point-root-sample': inWasher([openRootPoint], 'Against 5'),
-  'point-root-decided': inFourDayWeek([openRootPoint], 'Try it for three'),
-  'point-root-longest': inLongestText([openRootPoint], 'Longest root notes'),
-  'point-forty-reasons': inFortyReasons([openRootPoint], 'Show all 40'),
-  'point-forty-reasons-expanded': inFortyReasons(
+  'point-root-empty': startInNewQuestion([openRootPoint], 'No reasons yet'),
+  'point-root-one': startInEBike([openRootPoint], 'For 4'),
+  'point-root-sample': startInWasher([openRootPoint], 'Against 5'),
+  'point-root-decided': startInFourDayWeek([openRootPoint], 'Try it for three'),
+  'point-root-longest': startInLongestText(
+    [openRootPoint],
+    'Longest root notes',
+  ),
+  'point-forty-reasons': startInFortyReasons([openRootPoint], 'Show all 40'),
+  'point-forty-reasons-expanded': startInFortyReasons(
     [openRootPoint, pressControl('Show all 40')],
     'Show fewer',
   ),
-  'point-reason': inWasher([openPoint(AGE)], 'Used in'),
-  'point-shared': inWasher([openPoint(QUOTE)], 'Parts catalogue'),
-  'point-unattached': inWasher([openPoint(SALES)], 'Not attached'),
-  'point-longest': inLongestText([openPoint(LONGEST_POINT)], 'Longest notes'),
-  'point-url': inLongestText([openPoint('https://')], 'Source'),
-  'point-japanese': inLongestText([openPoint('引っ越すと')], 'Source'),
-  'point-arabic': inLongestText([openPoint('تكلفة')], 'Source'),
-  'point-six-parents': inSixParents([openPoint('Evidence shared')], 'Used in'),
-  'point-missing': inSample(
-    [searchFor('CATAL'), pressControl(/^Match in/)],
+  'point-reason': startInWasher([openPoint(AGE)], 'Used in'),
+  'point-shared': startInWasher([openPoint(QUOTE)], 'Parts catalogue'),
+  'point-unattached': startInWasher([openPoint(SALES)], 'Not attached'),
+  'point-longest': startInLongestText(
+    [openPoint(LONGEST_POINT)],
+    'Longest notes',
+  ),
+  'point-url': startInLongestText([openPoint('https://')], 'Source'),
+  'point-japanese': startInLongestText([openPoint('引っ越すと')], 'Source'),
+  'point-arabic': startInLongestText([openPoint('تكلفة')], 'Source'),
+  'point-six-parents': startInSixParents(
+    [openPoint('Evidence shared')],
+    'Used in',
+  ),
+  'point-missing': startInSample(
+    [searchText('CATAL'), pressControl(/^Match in/)],
     'This point no longer exists',
     {fault: 'missingPoint'},
   ),
-  'point-menu': inWasher(
+  'point-menu': startInWasher(
     [openPoint(AGE), pressControl('Point options')],
     'Delete point',
   ),
-  'point-delete': inWasher([openDelete], 'Delete this point?'),
-  'point-deleted-toast': inWasher(
+  'point-delete': startInWasher([openDelete], 'Delete this point?'),
+  'point-deleted-toast': startInWasher(
     [openDelete, answerDialog('Delete')],
     'Point deleted',
   ),

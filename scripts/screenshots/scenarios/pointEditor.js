@@ -1,19 +1,26 @@
 const {openPoint} = require('../../support/appSteps');
 const {AGE, LONGEST_POINT, QUOTE} = require('../../support/datasetTexts');
 const {chainSteps, fillField, pressControl} = require('../../support/steps');
-const {describeFormStates, inLongestText, inWasher} = require('./builders');
+const {
+  describeFormStates,
+  startInLongestText,
+  startInWasher,
+} = require('./builders');
 
 const openNewSupport = pressControl('Add support');
 const openEditor = text => chainSteps(openPoint(text), pressControl('Edit'));
 
 module.exports = {
-  'new-reason-support': inWasher([openNewSupport], 'New support'),
-  'new-reason-objection': inWasher(
+  'new-reason-support': startInWasher([openNewSupport], 'New support'),
+  'new-reason-objection': startInWasher(
     [pressControl('Add objection')],
     'New objection',
   ),
-  'new-reason-longest-parent': inLongestText([openNewSupport], 'New support'),
-  'new-reason-added': inWasher(
+  'new-reason-longest-parent': startInLongestText(
+    [openNewSupport],
+    'New support',
+  ),
+  'new-reason-added': startInWasher(
     [
       openNewSupport,
       fillField('Point', 'No waiting for a delivery'),
@@ -23,7 +30,7 @@ module.exports = {
     {hasKeyboard: true},
   ),
   ...describeFormStates('new-reason', {
-    buildScenario: inWasher,
+    buildScenario: startInWasher,
     steps: [openNewSupport],
     label: 'Point',
     text: 'No waiting for a delivery',
@@ -31,11 +38,14 @@ module.exports = {
     requiredText: 'Write the point first',
   }),
 
-  'point-editor-sample': inWasher([openEditor(AGE)], 'Edit point'),
-  'point-editor-shared': inWasher([openEditor(QUOTE)], 'Shared by 2'),
-  'point-editor-longest': inLongestText([openEditor(LONGEST_POINT)], '500/500'),
+  'point-editor-sample': startInWasher([openEditor(AGE)], 'Edit point'),
+  'point-editor-shared': startInWasher([openEditor(QUOTE)], 'Shared by 2'),
+  'point-editor-longest': startInLongestText(
+    [openEditor(LONGEST_POINT)],
+    '500/500',
+  ),
   ...describeFormStates('point-editor-notes', {
-    buildScenario: inWasher,
+    buildScenario: startInWasher,
     steps: [openEditor(AGE)],
     label: 'Notes',
     text: 'The pump was replaced in March.',

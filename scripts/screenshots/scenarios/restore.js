@@ -6,11 +6,11 @@ const {
   chooseOversizedFile,
 } = require('../backupFiles');
 const {
-  inExtreme,
-  inMany,
-  inSample,
-  inSingle,
   SAVE_FAILED,
+  startInExtreme,
+  startInMany,
+  startInSample,
+  startInSingle,
 } = require('./builders');
 
 // The sample's washer differs, Lisbon is new and the third is identical.
@@ -91,13 +91,13 @@ const REFUSED_FILES = {
 };
 
 module.exports = {
-  'restore-reading': inSample([pickFile], 'Reading…', {
+  'restore-reading': startInSample([pickFile], 'Reading…', {
     fault: 'hang:pickTextFile',
   }),
-  'restore-read-error': inSample([pickFile], 'Couldn’t read the file', {
+  'restore-read-error': startInSample([pickFile], 'Couldn’t read the file', {
     fault: 'fail:pickTextFile',
   }),
-  'restore-no-questions': inSample(
+  'restore-no-questions': startInSample(
     [
       chooseEditedBackup(() => ({
         questions: [],
@@ -109,38 +109,41 @@ module.exports = {
     ],
     'has no questions',
   ),
-  'restore-one': inSingle([chooseFileOfNewQuestions], 'Add 1 question'),
-  'restore-many': inMany([chooseFileOfNewQuestions], 'Add 300 questions', {
+  'restore-one': startInSingle([chooseFileOfNewQuestions], 'Add 1 question'),
+  'restore-many': startInMany([chooseFileOfNewQuestions], 'Add 300 questions', {
     shouldSkipEnd: true,
   }),
-  'restore-longest': inExtreme([chooseFileOfNewQuestions], 'Add 4 questions'),
-  'restore-identical': inSample(
+  'restore-longest': startInExtreme(
+    [chooseFileOfNewQuestions],
+    'Add 4 questions',
+  ),
+  'restore-identical': startInSample(
     [chooseEditedText(text => text)],
     'Nothing to add',
   ),
-  'restore-keep-both': inSample([chooseMixedFile], 'Add 2 questions'),
-  'restore-keep-mine': inSample(
+  'restore-keep-both': startInSample([chooseMixedFile], 'Add 2 questions'),
+  'restore-keep-mine': startInSample(
     [chooseMixedFile, chooseOption(/^Keep mine/)],
     'Add 1 question',
   ),
-  'restore-progress': inSample(
+  'restore-progress': startInSample(
     [chooseMixedFile, confirmRestore],
     'Restoring…',
     {fault: 'hang:importRecords'},
   ),
-  'restore-write-error': inSample(
+  'restore-write-error': startInSample(
     [chooseMixedFile, confirmRestore],
     SAVE_FAILED,
     {fault: 'fail:importRecords'},
   ),
-  'restore-done': inSample(
+  'restore-done': startInSample(
     [chooseMixedFile, confirmRestore],
     '2 questions added',
   ),
   ...Object.fromEntries(
     Object.entries(REFUSED_FILES).map(([name, [step, expectedText]]) => [
       `restore-refused-${name}`,
-      inSample([step], expectedText),
+      startInSample([step], expectedText),
     ]),
   ),
 };

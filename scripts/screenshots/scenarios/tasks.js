@@ -1,21 +1,20 @@
-const {openActionsTab} = require('../../support/appSteps');
+const {filterCandidates, openActionsTab} = require('../../support/appSteps');
 const {QUOTE_TASK, SALES} = require('../../support/datasetTexts');
 const {matchPrefix} = require('../../support/locators');
 const {
   chainSteps,
   chooseOption,
-  fillField,
   pressControl,
   waitForRemoval,
 } = require('../../support/steps');
 const {
   describeFormStates,
-  inEBike,
-  inFortyReasons,
-  inLongestText,
-  inNewQuestion,
-  inWasher,
   SAVE_FAILED,
+  startInEBike,
+  startInFortyReasons,
+  startInLongestText,
+  startInNewQuestion,
+  startInWasher,
 } = require('./builders');
 
 const showTasks = filterName =>
@@ -30,40 +29,48 @@ const completeTask = chainSteps(
 );
 
 module.exports = {
-  'actions-empty-open': inNewQuestion([openActionsTab], 'No open tasks'),
-  'actions-empty-done': inNewQuestion([showTasks('Done')], 'No completed'),
-  'actions-empty-all': inNewQuestion([showTasks('All')], 'No tasks yet'),
-  'actions-one': inEBike([openActionsTab], 'Book a test ride'),
-  'actions-sample': inWasher([showTasks('All')], 'Look up the price'),
-  'actions-many': inFortyReasons([showTasks('All')], 'Check reason 1'),
-  'actions-longest': inLongestText([showTasks('All')], 'Longest done task'),
-  'actions-done-toast': inWasher(
+  'actions-empty-open': startInNewQuestion([openActionsTab], 'No open tasks'),
+  'actions-empty-done': startInNewQuestion([showTasks('Done')], 'No completed'),
+  'actions-empty-all': startInNewQuestion([showTasks('All')], 'No tasks yet'),
+  'actions-one': startInEBike([openActionsTab], 'Book a test ride'),
+  'actions-sample': startInWasher([showTasks('All')], 'Look up the price'),
+  'actions-many': startInFortyReasons([showTasks('All')], 'Check reason 1'),
+  'actions-longest': startInLongestText(
+    [showTasks('All')],
+    'Longest done task',
+  ),
+  'actions-done-toast': startInWasher(
     [completeTask, waitForRemoval(QUOTE_TASK, 'checkbox')],
     'Update point',
   ),
-  'actions-write-error-toast': inWasher([completeTask], SAVE_FAILED, {
+  'actions-write-error-toast': startInWasher([completeTask], SAVE_FAILED, {
     fault: 'fail:writes',
   }),
 
-  'task-editor-new': inWasher([openNewTask], 'New task'),
-  'task-editor-sample': inWasher([openTask(QUOTE_TASK)], 'Delete task'),
-  'task-editor-point-removed': inWasher([openTask('Measure')], 'Delete task'),
-  'task-editor-longest': inLongestText([openTask('Longest task')], '300/300'),
+  'task-editor-new': startInWasher([openNewTask], 'New task'),
+  'task-editor-sample': startInWasher([openTask(QUOTE_TASK)], 'Delete task'),
+  'task-editor-point-removed': startInWasher(
+    [openTask('Measure')],
+    'Delete task',
+  ),
+  'task-editor-longest': startInLongestText(
+    [openTask('Longest task')],
+    '300/300',
+  ),
   ...describeFormStates('task-editor', {
-    buildScenario: inWasher,
+    buildScenario: startInWasher,
     steps: [openNewTask],
     label: 'Task',
     text: 'Call a second repair shop',
     maxLength: 300,
     requiredText: 'Write the task first',
   }),
-  'task-point-sheet': inWasher([openTask(QUOTE_TASK), openPointSheet], SALES),
-  'task-point-sheet-keyboard': inWasher(
-    [
-      openNewTask,
-      openPointSheet,
-      fillField('Search this question’s points', 'parts', 'searchbox'),
-    ],
+  'task-point-sheet': startInWasher(
+    [openTask(QUOTE_TASK), openPointSheet],
+    SALES,
+  ),
+  'task-point-sheet-keyboard': startInWasher(
+    [openNewTask, openPointSheet, filterCandidates('parts')],
     'Spare parts',
     {hasKeyboard: true},
   ),

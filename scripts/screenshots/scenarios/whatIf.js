@@ -1,27 +1,25 @@
-const {openRootPoint} = require('../../support/appSteps');
+const {openWhatIf, toggleContributor} = require('../../support/appSteps');
 const {COST} = require('../../support/datasetTexts');
-const {matchPrefix} = require('../../support/locators');
-const {chainSteps, pressControl} = require('../../support/steps');
 const {
-  inEBike,
-  inFortyReasons,
-  inLongestText,
-  inWasher,
+  startInEBike,
+  startInFortyReasons,
+  startInLongestText,
+  startInWasher,
 } = require('./builders');
 
-const openWhatIf = chainSteps(openRootPoint, pressControl('What if?'));
-const toggleReason = text => pressControl(matchPrefix(text), 'checkbox');
-
 module.exports = {
-  'what-if-sample': inWasher([openWhatIf], 'Tips the balance'),
-  'what-if-changed': inWasher(
-    [openWhatIf, toggleReason(COST)],
+  'what-if-sample': startInWasher([openWhatIf], 'Tips the balance'),
+  'what-if-changed': startInWasher(
+    [openWhatIf, toggleContributor(COST)],
     'Leans against',
   ),
-  'what-if-one-all-off': inEBike(
-    [openWhatIf, toggleReason('The commute')],
+  'what-if-one-all-off': startInEBike(
+    [openWhatIf, toggleContributor('The commute')],
     'No reasons left',
   ),
-  'what-if-none-decisive': inFortyReasons([openWhatIf], 'No single reason'),
-  'what-if-longest': inLongestText([openWhatIf], 'Saved:'),
+  'what-if-none-decisive': startInFortyReasons(
+    [openWhatIf],
+    'No single reason',
+  ),
+  'what-if-longest': startInLongestText([openWhatIf], 'Saved:'),
 };
