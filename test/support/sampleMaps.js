@@ -1,5 +1,7 @@
+import {serializeBackup} from 'domain/backup';
 import {
   buildArgumentMap,
+  buildRecordSet,
   createObjectionLink,
   createSupportLink,
 } from './builders';
@@ -96,15 +98,8 @@ export const buildLisbonMap = overrides =>
     ...overrides,
   });
 
-/** A root with the supports "Reason 1" to "Reason <reasonCount>". */
-export const buildWideMap = (reasonCount, pointFields) => {
-  const reasons = Array.from({length: reasonCount}, (_, index) => ({
-    id: `reason-${index + 1}`,
-    text: `Reason ${index + 1}`,
-    ...pointFields,
-  }));
-  return buildArgumentMap({
-    points: [{id: 'root', text: 'A wide map'}, ...reasons],
-    links: reasons.map(({id}) => createSupportLink(id, 'root')),
-  });
-};
+export const serializeMaps = (...argumentMaps) =>
+  serializeBackup(
+    buildRecordSet(...argumentMaps),
+    '2025-04-01T12:00:00.000Z',
+  ).join('');
