@@ -56,3 +56,6 @@ export const listReasonLabels = () => listReasonRows().map(getLabel);
 export const listSearchResults = () => listLabels('button', /^Match in /);
 
 export const listQuestionLabels = () => listLabels('button', /, edited /);
+
+/** Returns the labels of all elements on the screen, in display order. */
+export const listAllLabels = () => screen.getAllByLabelText(/./).map(getLabel);

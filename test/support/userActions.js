@@ -139,3 +139,26 @@ export const searchLibrary = async query => {
   await tapButton(SEARCH_LABEL);
   await enterQuery(query);
 };
+
+/** Starts on the Map of a decided question. */
+export const openDecision = () =>
+  selectMenuItem('Question options', 'View decision');
+
+/** Starts on the Decision screen. */
+export const removeOpenDecision = async () => {
+  await selectMenuItem('Decision options', 'Remove decision');
+  await tapButton('Remove');
+};
+
+/** Starts in the Library. */
+export const openBackup = () =>
+  selectMenuItem('More options', 'Back up and restore');
+
+/** Starts on the Backup screen, and picks a file that contains `text`. */
+export const chooseBackupFile = (fileService, text) => {
+  fileService.pickTextFile.mockResolvedValueOnce({
+    fileName: 'backup.json',
+    text,
+  });
+  return tapButton('Choose a backup file');
+};
