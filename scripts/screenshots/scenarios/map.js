@@ -37,7 +37,7 @@ module.exports = {
     fault: 'fail:getArgumentMap',
   }),
   'map-missing': startInWasher([], 'no longer exists', {fault: 'missing'}),
-  'map-empty': startInNewQuestion([], 'What speaks for it'),
+  'map-empty': startInNewQuestion([], 'What speaks for'),
   'map-one': startInEBike([], 'The commute'),
   'map-sample': startInWasher([], COST),
   'map-nested': startInLisbon([], 'I would lead a team'),
