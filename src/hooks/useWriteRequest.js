@@ -14,6 +14,7 @@ import useRequest from './useRequest';
 const useWriteRequest = showFormError => {
   const sendRequest = useRequest();
   const showFormErrorRef = useRef(null);
+  const hideErrorToastRef = useRef(null);
   useEffect(() => {
     showFormErrorRef.current = showFormError;
     return () => {
@@ -29,9 +30,10 @@ const useWriteRequest = showFormError => {
         if (showFormErrorRef.current) {
           showFormErrorRef.current(message);
         } else {
-          showToast({message});
+          hideErrorToastRef.current = showToast({message});
         }
       };
+      hideErrorToastRef.current?.();
       const action = writeRequested(operationName, parameters);
       return sendRequest(action, showError, JSON.stringify(action.payload));
     },

@@ -12,8 +12,8 @@ const useAddAnother = draft => {
     if (confirmation && !draft.isDirty) {
       return;
     }
-    draft.save(() => {
-      setConfirmation(strings.form.added(draft.form.getValues('text').trim()));
+    draft.save((result, {text}) => {
+      setConfirmation(strings.form.added(text));
       draft.restart();
       draft.form.setFocus('text');
     });

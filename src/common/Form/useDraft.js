@@ -24,7 +24,9 @@ const useDraft = ({schema, defaultValues, writeValues}) => {
   const openOverlay = useOverlay();
   const form = useForm({
     resolver: standardSchemaResolver(schema),
-    defaultValues,
+    // Untouched fields follow the stored record, which an undo can change.
+    values: defaultValues,
+    resetOptions: {keepDirtyValues: true},
     mode: 'onChange',
   });
   const {isDirty} = form.formState;
@@ -48,12 +50,15 @@ const useDraft = ({schema, defaultValues, writeValues}) => {
 
   const save = onSaved =>
     form.handleSubmit(values =>
-      finishWithWrite(() => writeValues(write, values), onSaved),
+      finishWithWrite(
+        () => writeValues(write, values),
+        result => onSaved(result, values),
+      ),
     )();
 
   const restart = () => {
     // `keepFieldsRef` lets `setFocus` work before the fields render again.
-    form.reset(defaultValues, {keepFieldsRef: true});
+    form.reset(defaultValues, {keepFieldsRef: true, keepDirtyValues: false});
     phaseRef.current = Phase.EDITING;
   };
 

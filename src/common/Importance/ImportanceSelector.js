@@ -10,7 +10,10 @@ const ImportanceSelector = ({value, onChange}) => {
   return (
     <View style={styles.selector}>
       <AppText variant="label">{strings.importance.label}</AppText>
-      <View role="radiogroup" style={styles.options}>
+      <View
+        role="radiogroup"
+        aria-label={strings.importance.label}
+        style={styles.options}>
         {IMPORTANCE_VALUES.map(importance => (
           <Touchable
             key={importance}

@@ -1,5 +1,5 @@
 import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
-import {useFocusEffect} from '@react-navigation/native';
+import {useFocusEffect, useNavigation} from '@react-navigation/native';
 import {TaskStatus} from 'domain/records';
 import {isTaskOpen, listTasks} from 'domain/tasks';
 import useScreenNavigation from 'hooks/useScreenNavigation';
@@ -14,13 +14,18 @@ const REORDER_DELAY = 500;
 /** Returns a function that offers to record a finding while its task is done. */
 const useUpdatePointToast = () => {
   const {openScreen} = useScreenNavigation();
+  const navigation = useNavigation();
   const hideToastRef = useRef(null);
   useFocusEffect(useCallback(() => () => hideToastRef.current?.(), []));
 
   return useCallback(
     ({questionId, pointId, status}) => {
       hideToastRef.current?.();
-      if (status === TaskStatus.OPEN || pointId === null) {
+      if (
+        status === TaskStatus.OPEN ||
+        pointId === null ||
+        !navigation.isFocused()
+      ) {
         return;
       }
       hideToastRef.current = showToast({
@@ -36,7 +41,7 @@ const useUpdatePointToast = () => {
         },
       });
     },
-    [openScreen],
+    [navigation, openScreen],
   );
 };
 

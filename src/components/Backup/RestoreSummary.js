@@ -49,7 +49,9 @@ const RestoreSummary = ({
         </AppText>
       </Card>
       {differingCount > 0 && (
-        <View role="radiogroup">
+        <View
+          role="radiogroup"
+          aria-label={strings.restore.differing(differingCount)}>
           <SectionHeader title={strings.restore.differing(differingCount)} />
           <ChoiceRow
             {...strings.restore.keepBoth}

@@ -34,7 +34,10 @@ const ReviewDateField = ({control, savedDate}) => {
         label={strings.decision.reviewLabel}
         note={strings.common.optional}
       />
-      <View role="radiogroup" style={styles.options}>
+      <View
+        role="radiogroup"
+        aria-label={strings.decision.reviewLabel}
+        style={styles.options}>
         {listOptions(savedDate, today).map(({date, title}) => (
           <Touchable
             key={title}

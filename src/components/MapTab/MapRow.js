@@ -103,7 +103,7 @@ const MapRow = ({row, indentWidth, onOpen, onOpenMenu, onToggleCollapsed}) => {
           }
           aria-expanded={!isCollapsed}
           style={styles.collapseButton}
-          onPress={() => onToggleCollapsed(point.id)}
+          onPress={() => onToggleCollapsed(row)}
         />
       )}
     </View>

@@ -1,4 +1,4 @@
-import {useCallback, useMemo, useState} from 'react';
+import {useCallback} from 'react';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import AppText from 'common/AppText/AppText';
@@ -9,36 +9,18 @@ import useReasonMenu from 'common/Menu/useReasonMenu';
 import ReasonButtons from 'common/ReasonButtons/ReasonButtons';
 import ContentColumn from 'common/Screen/ContentColumn';
 import StateView from 'common/StateView/StateView';
-import {buildMapRows} from 'domain/mapRows';
 import useScreenNavigation from 'hooks/useScreenNavigation';
 import strings from 'localization/en';
 import {formatNumber} from 'localization/formats';
 import {ROUTE_POINT_DETAIL} from 'navigation/routes';
 import {selectPointGraph} from 'store/question/questionSelectors';
-import {toggleSetValue} from 'utils/collections';
 import MapRow from './MapRow';
 import RootCard from './RootCard';
 import useStyles from './styles';
+import useCollapsibleItems, {
+  UNATTACHED_HEADER_KEY,
+} from './useCollapsibleItems';
 import useIndentWidth from './useIndentWidth';
-
-const UNATTACHED_HEADER_KEY = 'unattachedHeader';
-
-// The root's row is drawn by RootCard, above the list's items.
-const buildListItems = (pointGraph, collapsedPointIds) => {
-  const {treeRows, unattachedRows} = buildMapRows(
-    pointGraph,
-    collapsedPointIds,
-  );
-  const reasonRows = treeRows.slice(1);
-  if (unattachedRows.length === 0) {
-    return reasonRows;
-  }
-  const pointCount = unattachedRows.filter(row => row.level === 0).length;
-  return reasonRows.concat(
-    {key: UNATTACHED_HEADER_KEY, pointCount},
-    unattachedRows,
-  );
-};
 
 const MapTab = () => {
   const styles = useStyles();
@@ -47,21 +29,12 @@ const MapTab = () => {
   const indentWidth = useIndentWidth();
   const pointGraph = useSelector(selectPointGraph);
   const {id: questionId, rootPointId} = pointGraph.question;
-  const [collapsedPointIds, setCollapsedPointIds] = useState(() => new Set());
-  const items = useMemo(
-    () => buildListItems(pointGraph, collapsedPointIds),
-    [pointGraph, collapsedPointIds],
-  );
+  const {items, toggleCollapsed, onListLayout} =
+    useCollapsibleItems(pointGraph);
 
   const openPoint = useCallback(
     pointId => openScreen(ROUTE_POINT_DETAIL, {questionId, pointId}),
     [openScreen, questionId],
-  );
-
-  const toggleCollapsed = useCallback(
-    pointId =>
-      setCollapsedPointIds(pointIds => toggleSetValue(pointIds, pointId)),
-    [],
   );
 
   const renderItem = ({item}) =>
@@ -87,6 +60,7 @@ const MapTab = () => {
       <List
         data={items}
         renderItem={renderItem}
+        onLayout={onListLayout}
         ListHeaderComponent={
           <RootCard pointGraph={pointGraph} onOpen={openPoint} />
         }

@@ -24,7 +24,6 @@ const getLineKey = (line, index) => String(index);
 
 const ShareOutline = ({argumentMap}) => {
   const styles = useStyles();
-  const request = useFileRequest(strings.share.failed);
   const [includeNotes, setIncludeNotes] = useState(false);
   const text = useMemo(
     () => buildOutline(argumentMap, {includeNotes, labels: strings.outline}),
@@ -32,6 +31,9 @@ const ShareOutline = ({argumentMap}) => {
   );
   const lines = useMemo(() => text.split('\n'), [text]);
   const isTooLong = text.length > MAX_SHARED_OUTLINE_LENGTH;
+  const request = useFileRequest(
+    isTooLong ? strings.backup.saveFailed : strings.share.failed,
+  );
 
   const sendOutline = () =>
     request.send(

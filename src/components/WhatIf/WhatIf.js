@@ -87,6 +87,9 @@ const WhatIf = ({pointGraph, point, params: {questionId}}) => {
               {strings.whatIf.introduction}
             </AppText>
             <Card>
+              <AppText variant="row" numberOfLines={2}>
+                {point.text}
+              </AppText>
               <BalanceOverview
                 balance={balance}
                 label={isEmpty ? strings.whatIf.allOff : undefined}

@@ -1,6 +1,10 @@
 import {createSlice} from '@reduxjs/toolkit';
 import {importSucceeded, writeSucceeded} from 'store/writes/writeActions';
 
+// Every change also saves or deletes its question.
+const hasChangedRecords = ({savedRecords, deletedRecords}) =>
+  savedRecords.questions.length + deletedRecords.questions.length > 0;
+
 const undoSlice = createSlice({
   name: 'undo',
   initialState: {offer: null, lastOfferId: 0},
@@ -18,7 +22,9 @@ const undoSlice = createSlice({
     builder
       .addCase(writeSucceeded, (state, {payload}) => {
         const {operationName, questionId, previousRecords} = payload;
-        state.offer = null;
+        if (hasChangedRecords(payload)) {
+          state.offer = null;
+        }
         if (previousRecords) {
           state.lastOfferId += 1;
           state.offer = {
