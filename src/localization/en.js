@@ -1,5 +1,6 @@
 import {BalanceLabel, getBalanceLabel} from 'domain/balance';
 import {ErrorCode} from 'domain/errorCodes';
+import {MIN_QUERY_LENGTH} from 'domain/searchText';
 import describeFileError from './describeFileError';
 import {
   countDaysSince,
@@ -313,8 +314,7 @@ const strings = {
   search: {
     placeholder: 'Search points, notes and sources',
     promptTitle: 'Search every question',
-    promptMessage:
-      'Type at least 2 characters. Capitals and accents don’t matter.',
+    promptMessage: `Type at least ${MIN_QUERY_LENGTH} characters. Capitals and accents don’t matter.`,
     searching: 'Searching…',
     noMatchesTitle: 'No matches',
     noMatchesMessage: query => `No point, note or source contains “${query}”.`,

@@ -1,7 +1,6 @@
 import {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-
-const DOUBLE_TAP_INTERVAL = 300;
+import {DOUBLE_TAP_INTERVAL} from 'theme/metrics';
 
 /**
  * Absorbs touches briefly after the top screen changes, so that the second tap

@@ -1,4 +1,4 @@
-export const spacing = {xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32};
+export const spacing = {xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24};
 
 export const radii = {chip: 8, control: 12, card: 16, sheet: 20, round: 999};
 
@@ -9,6 +9,7 @@ export const BADGE_SIZE = 24;
 export const SCREEN_MARGIN = spacing.lg;
 export const MAX_CONTENT_WIDTH = 640;
 export const ANIMATION_DURATION = 200;
+export const DOUBLE_TAP_INTERVAL = 300;
 
 /** A row whose items move to further lines at large font scales. */
 export const wrappingRow = {

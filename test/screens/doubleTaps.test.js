@@ -2,11 +2,12 @@ import {deferCalls} from '../support/deferCalls';
 import {listAnnouncements} from '../support/fakeDevice';
 import {FORMS, getForm, renderForm} from '../support/formCases';
 import {getButton, getByRole, getHeading} from '../support/queries';
-import {renderQuestion} from '../support/renderApp';
+import {renderApp, renderQuestion} from '../support/renderApp';
 import {CALL_TASK, COST, DELIVERY, WASHER, WASTE} from '../support/sampleMaps';
 import {
   doubleTapElement,
   enterText,
+  getScrim,
   longPressButton,
   openLinkPicker,
   openPointEditor,
@@ -15,6 +16,7 @@ import {
   selectRowMenuItem,
   tapButton,
   tapCheckbox,
+  tapElement,
   tapRadio,
   tapTab,
 } from '../support/userActions';
@@ -160,4 +162,13 @@ describe('a double tap', () => {
 
     expect(getHeading(WASTE)).toBeOnTheScreen();
   });
+});
+
+test('a double tap keeps the sheet that it opened, also with reduced motion', async () => {
+  await renderApp({isReduceMotionEnabled: true});
+  await tapButton('New question');
+
+  await tapElement(getScrim());
+
+  expect(getHeading('New question')).toBeOnTheScreen();
 });

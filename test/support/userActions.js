@@ -1,4 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {DOUBLE_TAP_INTERVAL} from 'theme/metrics';
 import {advanceTime, emitBackPress, settleApp} from './fakeDevice';
 import {
   findHostElements,
@@ -50,12 +51,14 @@ export const enterText = (label, text) =>
 export const runAccessibilityAction = (element, actionName) =>
   sendEvent(element, 'accessibilityAction', {nativeEvent: {actionName}});
 
-export const tapScrim = () =>
-  tapElement(
-    screen
-      .getAllByTestId('overlay-scrim', {includeHiddenElements: true})
-      .at(-1),
-  );
+export const getScrim = () =>
+  screen.getAllByTestId('overlay-scrim', {includeHiddenElements: true}).at(-1);
+
+/** Waits first, because the scrim ignores the second tap of a double tap. */
+export const tapScrim = async () => {
+  await advanceTime(DOUBLE_TAP_INTERVAL);
+  await tapElement(getScrim());
+};
 
 /** Android sends the back button to an open Modal and not to BackHandler. */
 export const pressAndroidBack = async () => {

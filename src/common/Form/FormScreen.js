@@ -16,7 +16,7 @@ import useFocusedFieldScroll, {
   RevealFieldContext,
 } from './useFocusedFieldScroll';
 
-// Below this height a fixed footer would leave too little room for the fields.
+// Below this height a fixed footer would leave too little of it for the fields.
 const MIN_HEIGHT_FOR_FIXED_FOOTER = 340;
 
 /**

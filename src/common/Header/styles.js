@@ -17,6 +17,7 @@ export default createStylesHook(() => ({
     justifyContent: 'flex-end',
     columnGap: spacing.sm,
   },
-  titles: {flexGrow: 1, flexShrink: 1},
+  // No flexShrink: Yoga never wraps a row's only child that grows and shrinks.
+  titles: {flexGrow: 1, maxWidth: '100%'},
   truncatedTitles: {flex: 1},
 }));

@@ -1,6 +1,9 @@
-import {useImperativeHandle} from 'react';
+import {useImperativeHandle, useMemo} from 'react';
 import {Animated, KeyboardAvoidingView, Pressable, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {
+  SafeAreaInsetsContext,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import {useOverlayLayer} from './OverlayLayer';
 import useStyles from './styles';
 
@@ -11,6 +14,10 @@ import useStyles from './styles';
 const OverlayFrame = ({style, onDismiss, children}) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const remainingInsets = useMemo(
+    () => ({top: 0, right: 0, bottom: insets.bottom, left: 0}),
+    [insets.bottom],
+  );
   const {progress, hasEntered, dismissRef} = useOverlayLayer();
   useImperativeHandle(dismissRef, () => onDismiss, [onDismiss]);
 
@@ -43,7 +50,9 @@ const OverlayFrame = ({style, onDismiss, children}) => {
             },
           ]}
           onAccessibilityEscape={onDismiss}>
-          {children}
+          <SafeAreaInsetsContext value={remainingInsets}>
+            {children}
+          </SafeAreaInsetsContext>
         </View>
       </KeyboardAvoidingView>
     </>

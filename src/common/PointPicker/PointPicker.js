@@ -42,7 +42,7 @@ const PointPicker = ({candidates, selectedPointId, onSelect, children}) => {
   const searchOffsetRef = useRef(0);
   const [isSearchFocused, setIsSearchFocused] = useState(false);
 
-  // When the keyboard shrinks the list, the field and its results get the room.
+  // When the keyboard shrinks the list, the field and its results scroll up.
   const revealSearchField = () => {
     if (isSearchFocused) {
       listRef.current.scrollToOffset({offset: searchOffsetRef.current});

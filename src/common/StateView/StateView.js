@@ -11,11 +11,11 @@ import useStyles from './styles';
  */
 const StateView = ({icon, illustration, title, message, action, children}) => {
   const styles = useStyles();
-  const hasRoomForPicture = !useIsPhoneLandscape();
+  const isIllustrationVisible = !useIsPhoneLandscape();
   return (
     <View style={styles.state}>
-      {hasRoomForPicture && illustration}
-      {hasRoomForPicture && icon && (
+      {isIllustrationVisible && illustration}
+      {isIllustrationVisible && icon && (
         <View style={styles.iconFrame}>
           <Icon name={icon} size="hero" color="accent" />
         </View>

@@ -25,7 +25,8 @@ export default createStylesHook(colors => ({
   unattachedHeader: {marginTop: spacing.xl},
 
   rootButton: {borderRadius: radii.card},
-  rootBalance: {flexGrow: 1, flexShrink: 1, alignItems: 'flex-end'},
+  // No flexShrink: Yoga never wraps a row's only child that grows and shrinks.
+  rootBalance: {flexGrow: 1, maxWidth: '100%', alignItems: 'flex-end'},
 
   row: {paddingTop: ROW_GAP},
   card: {

@@ -39,7 +39,7 @@ export const selectPointGraph = createSelector(
   }),
 );
 
-export const selectPointsById = createSelector([selectPoints], indexById);
+const selectPointsById = createSelector([selectPoints], indexById);
 
 export const selectPoint = (state, pointId) =>
   selectPointsById(state).get(pointId);

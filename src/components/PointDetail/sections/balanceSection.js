@@ -87,11 +87,11 @@ const createBalanceSection = (
 ) => {
   const hasContributors = reasons.length > 0;
   // A shortened list in map order would show only supports.
-  const heaviestRows = shortenRows(
+  const rowsByImportance = shortenRows(
     'contributors',
     [...reasons].sort(compareByImportance),
   );
-  const {key, expansion} = heaviestRows;
+  const {key, expansion} = rowsByImportance;
   const action = hasContributors
     ? {
         title: strings.whatIf.title,
@@ -106,7 +106,7 @@ const createBalanceSection = (
 
   return {
     key,
-    data: expansion ? heaviestRows.data : reasons,
+    data: expansion ? rowsByImportance.data : reasons,
     keyExtractor: reason => reason.link.id,
     header: (
       <BalanceHeader
