@@ -12,7 +12,8 @@
       #root {
         height: 100%;
         margin: 0;
-        overflow: hidden;
+        /* Unlike `hidden`, this also stops scrollIntoView from moving the app. */
+        overflow: clip;
       }
       /* Phones draw no focus ring around text inputs. */
       input,
