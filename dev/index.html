@@ -15,6 +15,9 @@
         /* Unlike `hidden`, this also stops scrollIntoView from moving the app. */
         overflow: clip;
       }
+      body {
+        user-select: none;
+      }
       /* Phones draw no focus ring around text inputs. */
       input,
       textarea {

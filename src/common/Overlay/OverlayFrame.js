@@ -4,6 +4,8 @@ import {
   SafeAreaInsetsContext,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
+import useHasElapsed from 'hooks/useHasElapsed';
+import {DOUBLE_TAP_INTERVAL} from 'theme/metrics';
 import {useOverlayLayer} from './OverlayLayer';
 import useStyles from './styles';
 
@@ -18,18 +20,19 @@ const OverlayFrame = ({style, onDismiss, children}) => {
     () => ({top: 0, right: 0, bottom: insets.bottom, left: 0}),
     [insets.bottom],
   );
-  const {progress, hasEntered, dismissRef} = useOverlayLayer();
+  // Inactive at first, so that a double tap does not dismiss what it opened.
+  const isScrimActive = useHasElapsed(DOUBLE_TAP_INTERVAL);
+  const {progress, dismissRef} = useOverlayLayer();
   useImperativeHandle(dismissRef, () => onDismiss, [onDismiss]);
 
   return (
     <>
       <Animated.View aria-hidden style={[styles.scrim, {opacity: progress}]}>
-        {/* Inactive while entering, so a double tap does not dismiss what it opened. */}
         <Pressable
           testID="overlay-scrim"
           accessible={false}
           focusable={false}
-          disabled={!hasEntered}
+          disabled={!isScrimActive}
           style={styles.layer}
           onPress={onDismiss}
         />

@@ -8,7 +8,7 @@ import {
 } from 'react';
 import {Animated, Easing, Keyboard, View} from 'react-native';
 import {useAnimationDuration} from 'hooks/useAccessibilitySettings';
-import {DOUBLE_TAP_INTERVAL} from 'theme/metrics';
+import {waitForWindowFocus} from 'utils/waitForWindowFocus';
 import useStyles from './styles';
 
 const LayerContext = createContext(null);
@@ -34,13 +34,10 @@ const OverlayLayer = ({layer, isTop}) => {
   const isClosingRef = useRef(false);
 
   useEffect(() => {
-    animateProgress(progress, 1, duration);
-    // A timer, because the transition takes no time with reduced motion.
-    const timeoutId = setTimeout(
-      () => setHasEntered(!isClosingRef.current),
-      DOUBLE_TAP_INTERVAL,
-    );
-    return () => clearTimeout(timeoutId);
+    animateProgress(progress, 1, duration, async () => {
+      await waitForWindowFocus();
+      setHasEntered(!isClosingRef.current);
+    });
   }, [progress, duration]);
 
   const closeLayer = result => {

@@ -1,5 +1,5 @@
-import {useEffect, useState} from 'react';
 import {ActivityIndicator, View} from 'react-native';
+import useHasElapsed from 'hooks/useHasElapsed';
 import strings from 'localization/en';
 import {useTheme} from 'theme/useTheme';
 import useStyles from './styles';
@@ -10,15 +10,7 @@ const SPINNER_DELAY = 250;
 const LoadingView = ({label = strings.common.loading}) => {
   const {colors} = useTheme();
   const styles = useStyles();
-  const [isSpinnerVisible, setIsSpinnerVisible] = useState(false);
-
-  useEffect(() => {
-    const timeoutId = setTimeout(
-      () => setIsSpinnerVisible(true),
-      SPINNER_DELAY,
-    );
-    return () => clearTimeout(timeoutId);
-  }, []);
+  const isSpinnerVisible = useHasElapsed(SPINNER_DELAY);
 
   return (
     <View accessible role="progressbar" aria-label={label} style={styles.state}>
