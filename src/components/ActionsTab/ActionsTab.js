@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import FloatingButton from 'common/Button/FloatingButton';
@@ -35,6 +35,20 @@ const ActionsTab = ({route}) => {
   const [filter, setFilter] = useState(TaskFilter.OPEN);
   const {listedTasks, toggleTask, openTask} = useTaskList(tasks, filter);
 
+  const taskCount = listedTasks.length;
+  const renderItem = useCallback(
+    ({item, index}) => (
+      <TaskRow
+        {...getRowEdges(index, taskCount)}
+        task={item}
+        isPointShown
+        onToggle={toggleTask}
+        onOpen={openTask}
+      />
+    ),
+    [taskCount, toggleTask, openTask],
+  );
+
   const addTask = () => {
     // The new task would be hidden under Done.
     if (filter === TaskFilter.DONE) {
@@ -48,15 +62,7 @@ const ActionsTab = ({route}) => {
       <List
         data={listedTasks}
         hasFloatingButton
-        renderItem={({item, index}) => (
-          <TaskRow
-            {...getRowEdges(index, listedTasks.length)}
-            task={item}
-            isPointShown
-            onToggle={toggleTask}
-            onOpen={openTask}
-          />
-        )}
+        renderItem={renderItem}
         ListHeaderComponent={
           <SegmentedControl
             label={strings.tasks.filter}

@@ -103,7 +103,7 @@ const MapRow = ({row, indentWidth, onOpen, onOpenMenu, onToggleCollapsed}) => {
           }
           aria-expanded={!isCollapsed}
           style={styles.collapseButton}
-          onPress={() => onToggleCollapsed(row)}
+          onPress={event => onToggleCollapsed(row, event?.nativeEvent.pageY)}
         />
       )}
     </View>

@@ -29,38 +29,39 @@ const MapTab = () => {
   const indentWidth = useIndentWidth();
   const pointGraph = useSelector(selectPointGraph);
   const {id: questionId, rootPointId} = pointGraph.question;
-  const {items, toggleCollapsed, onListLayout} =
-    useCollapsibleItems(pointGraph);
+  const {items, toggleCollapsed} = useCollapsibleItems(pointGraph);
 
   const openPoint = useCallback(
     pointId => openScreen(ROUTE_POINT_DETAIL, {questionId, pointId}),
     [openScreen, questionId],
   );
 
-  const renderItem = ({item}) =>
-    item.key === UNATTACHED_HEADER_KEY ? (
-      <Details style={styles.unattachedHeader}>
-        <AppText role="heading" variant="row">
-          {strings.kinds.unattached}
-        </AppText>
-        <Chip text={formatNumber(item.pointCount)} />
-      </Details>
-    ) : (
-      <MapRow
-        row={item}
-        indentWidth={indentWidth}
-        onOpen={openPoint}
-        onOpenMenu={openReasonMenu}
-        onToggleCollapsed={toggleCollapsed}
-      />
-    );
+  const renderItem = useCallback(
+    ({item}) =>
+      item.key === UNATTACHED_HEADER_KEY ? (
+        <Details style={styles.unattachedHeader}>
+          <AppText role="heading" variant="row">
+            {strings.kinds.unattached}
+          </AppText>
+          <Chip text={formatNumber(item.pointCount)} />
+        </Details>
+      ) : (
+        <MapRow
+          row={item}
+          indentWidth={indentWidth}
+          onOpen={openPoint}
+          onOpenMenu={openReasonMenu}
+          onToggleCollapsed={toggleCollapsed}
+        />
+      ),
+    [styles, indentWidth, openPoint, openReasonMenu, toggleCollapsed],
+  );
 
   return (
     <View style={styles.tab}>
       <List
         data={items}
         renderItem={renderItem}
-        onLayout={onListLayout}
         ListHeaderComponent={
           <RootCard pointGraph={pointGraph} onOpen={openPoint} />
         }

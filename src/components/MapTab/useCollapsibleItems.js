@@ -1,4 +1,4 @@
-import {useCallback, useDeferredValue, useMemo, useRef, useState} from 'react';
+import {useCallback, useDeferredValue, useMemo, useState} from 'react';
 import {useWindowDimensions} from 'react-native';
 import {buildMapRows} from 'domain/mapRows';
 import {toggleSetValue} from 'utils/collections';
@@ -6,6 +6,7 @@ import {toggleSetValue} from 'utils/collections';
 export const UNATTACHED_HEADER_KEY = 'unattachedHeader';
 
 const MIN_ROW_HEIGHT = 68;
+const MIN_BOTTOM_BARS_HEIGHT = 112;
 
 // The root's row is drawn by RootCard, above the list's items.
 const buildListItems = (pointGraph, collapsedPointIds) => {
@@ -26,42 +27,47 @@ const buildListItems = (pointGraph, collapsedPointIds) => {
 
 /**
  * Collapsing a large branch would mount a whole list window of other rows at
- * once. The first render after a toggle therefore ends one screen below the
- * toggled row, and the list adds the remaining rows in its usual batches.
+ * once. The first render after a toggle therefore ends at the bottom of the
+ * screen, and the list adds the remaining rows in its usual batches.
  */
-const truncateAfterToggle = (items, {rowKey, screenRowCount}) =>
+const truncateAfterToggle = (items, {rowKey, visibleRowCount}) =>
   items.slice(
     0,
-    items.findIndex(item => item.key === rowKey) + 1 + screenRowCount,
+    items.findIndex(item => item.key === rowKey) + 1 + visibleRowCount,
   );
 
-/** Returns the Map's list items, and the handlers for its rows and its layout. */
+/** Returns the Map's list items, and the handler that collapses a row. */
 const useCollapsibleItems = pointGraph => {
   const [collapsedPointIds, setCollapsedPointIds] = useState(() => new Set());
   const [lastToggle, setLastToggle] = useState(null);
   const isFirstRenderAfterToggle = useDeferredValue(lastToggle) !== lastToggle;
-  const listHeightRef = useRef(useWindowDimensions().height);
+  const {height: windowHeight} = useWindowDimensions();
   const items = useMemo(
     () => buildListItems(pointGraph, collapsedPointIds),
     [pointGraph, collapsedPointIds],
   );
 
-  const toggleCollapsed = useCallback(({key, point}) => {
-    setCollapsedPointIds(pointIds => toggleSetValue(pointIds, point.id));
-    setLastToggle({
-      rowKey: key,
-      screenRowCount: Math.ceil(listHeightRef.current / MIN_ROW_HEIGHT),
-    });
-  }, []);
+  // `tapY` is absent when a screen reader activates the button.
+  const toggleCollapsed = useCallback(
+    ({key, point}, tapY = 0) => {
+      const heightBelowTap = Math.max(
+        0,
+        windowHeight - MIN_BOTTOM_BARS_HEIGHT - tapY,
+      );
+      setCollapsedPointIds(pointIds => toggleSetValue(pointIds, point.id));
+      setLastToggle({
+        rowKey: key,
+        visibleRowCount: Math.ceil(heightBelowTap / MIN_ROW_HEIGHT),
+      });
+    },
+    [windowHeight],
+  );
 
   return {
     items: isFirstRenderAfterToggle
       ? truncateAfterToggle(items, lastToggle)
       : items,
     toggleCollapsed,
-    onListLayout: event => {
-      listHeightRef.current = event.nativeEvent.layout.height;
-    },
   };
 };
 
