@@ -36,10 +36,10 @@ const RECORD_FAULTS = {
 /** Returns the message for a backup or restore error, or null if it has none. */
 const describeFileError = (errorCode, details) => {
   if (errorCode in RECORD_FAULTS) {
-    const location = details.questionTitle
-      ? `, in “${details.questionTitle}”`
-      : '';
-    return `This backup can’t be restored: ${RECORD_FAULTS[errorCode](details)}${location}. Nothing was changed.`;
+    const subject = details.questionTitle
+      ? `“${details.questionTitle}” is damaged in this backup`
+      : 'This backup is damaged';
+    return `${subject}: ${RECORD_FAULTS[errorCode](details)}. Nothing was changed. Try another backup.`;
   }
   return FILE_MESSAGES[errorCode] ?? null;
 };

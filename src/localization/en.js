@@ -20,6 +20,8 @@ const BALANCE_LABELS = {
   [BalanceLabel.EVEN]: 'Even',
 };
 
+const NO_BREAK_SPACE = '\u00A0';
+
 const DISCLAIMER = 'A weighing of your chosen importances, not a probability.';
 
 const formatBalanceSummary = balance => {
@@ -252,12 +254,12 @@ const strings = {
     }),
     move: text => ({
       title: 'Move to…',
-      context: `Move “${text}”, as`,
+      context: `Move “${text}” as`,
       submit: {support: 'Move as support', objection: 'Move as objection'},
     }),
     attach: text => ({
       title: 'Attach to…',
-      context: `Attach “${text}”, as`,
+      context: `Attach “${text}” as`,
       submit: {support: 'Attach as support', objection: 'Attach as objection'},
     }),
     searchPlaceholder: 'Search this question’s points',
@@ -265,7 +267,7 @@ const strings = {
       support: 'Already a support here',
       objection: 'Already an objection here',
     },
-    alreadyParent: 'Already under this point',
+    alreadyParent: 'It’s already here',
     currentlyLinked: {
       support: 'Currently a support here',
       objection: 'Currently an objection here',
@@ -462,7 +464,9 @@ const strings = {
         formatCount(points, 'point'),
         formatCount(tasks, 'task'),
         formatCount(decisions, 'decision'),
-      ].join(' · '),
+      ]
+        .map(phrase => phrase.replace(' ', NO_BREAK_SPACE))
+        .join(' · '),
     guarantee:
       'Restoring only adds. Nothing on this phone is overwritten or deleted.',
     differing: count =>

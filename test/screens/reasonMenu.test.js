@@ -120,7 +120,7 @@ describe('moving and attaching', () => {
     await selectRowMenuItem(COST, 'Move to…');
 
     expect(listLabels('radio').slice(-2)).toEqual([
-      `${WASHER}, Already under this point`,
+      `${WASHER}, It’s already here`,
       `${QUOTE}, Would create a loop`,
     ]);
   });

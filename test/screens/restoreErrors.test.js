@@ -54,7 +54,7 @@ test.each([
   [
     'an invalid field',
     editBackup(({points}) => (findRecord(points, 'cost').importance = 9)),
-    /a point has a missing or invalid “importance”, in “Repair the washer\?”/,
+    /“Repair the washer\?” is damaged in this backup: a point has a missing or invalid “importance”/,
   ],
   [
     'a duplicate id',

@@ -8,7 +8,9 @@ const MAX_SEGMENT_COUNT = 12;
 
 const listSegments = ({forTotal, againstTotal, contributors}) =>
   contributors && contributors.length <= MAX_SEGMENT_COUNT
-    ? contributors
+    ? Object.values(LinkKind).flatMap(kind =>
+        contributors.filter(contributor => contributor.kind === kind),
+      )
     : [
         {pointId: 'for', kind: LinkKind.SUPPORT, importance: forTotal},
         {

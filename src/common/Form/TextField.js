@@ -54,7 +54,7 @@ const TextField = ({
   };
 
   return (
-    <View ref={containerRef} collapsable={false} style={styles.field}>
+    <View style={styles.field}>
       <FieldLabel
         label={label}
         note={
@@ -64,40 +64,42 @@ const TextField = ({
         }
         noteColor={length > lengthLimit ? 'danger' : 'textMuted'}
       />
-      <TextInput
-        ref={field.ref}
-        aria-label={label}
-        accessibilityHint={errorMessage || hint}
-        value={field.value}
-        multiline
-        autoCapitalize="sentences"
-        disableFullscreenUI
-        submitBehavior={inputProps.onSubmitEditing ? 'submit' : 'newline'}
-        placeholderTextColor={colors.textMuted}
-        style={[
-          styles.input,
-          styles[size],
-          isFocused && styles.focusedInput,
-          errorMessage && styles.invalidInput,
-        ]}
-        onChangeText={field.onChange}
-        onFocus={() => setIsFocused(true)}
-        onBlur={handleBlur}
-        {...inputProps}
-      />
-      {errorMessage ? (
-        <IconText
-          icon="alert-circle-outline"
-          color="danger"
-          text={errorMessage}
+      <View ref={containerRef} collapsable={false} style={styles.field}>
+        <TextInput
+          ref={field.ref}
+          aria-label={label}
+          accessibilityHint={errorMessage || hint}
+          value={field.value}
+          multiline
+          autoCapitalize="sentences"
+          disableFullscreenUI
+          submitBehavior={inputProps.onSubmitEditing ? 'submit' : 'newline'}
+          placeholderTextColor={colors.textMuted}
+          style={[
+            styles.input,
+            styles[size],
+            isFocused && styles.focusedInput,
+            errorMessage && styles.invalidInput,
+          ]}
+          onChangeText={field.onChange}
+          onFocus={() => setIsFocused(true)}
+          onBlur={handleBlur}
+          {...inputProps}
         />
-      ) : (
-        hint && (
-          <AppText variant="caption" color="textMuted">
-            {hint}
-          </AppText>
-        )
-      )}
+        {errorMessage ? (
+          <IconText
+            icon="alert-circle-outline"
+            color="danger"
+            text={errorMessage}
+          />
+        ) : (
+          hint && (
+            <AppText variant="caption" color="textMuted">
+              {hint}
+            </AppText>
+          )
+        )}
+      </View>
     </View>
   );
 };

@@ -23,7 +23,7 @@ export default createStylesHook(colors => ({
   },
   // The maximum heights keep a whole field visible above the keyboard.
   small: {minHeight: TOUCH_TARGET, maxHeight: 120},
-  medium: {minHeight: 76, maxHeight: 160},
+  medium: {minHeight: 76, maxHeight: 120},
   large: {minHeight: 140, maxHeight: 200},
   focusedInput: {
     borderColor: colors.accentFill,

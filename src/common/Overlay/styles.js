@@ -38,7 +38,7 @@ export default createStylesHook(colors => ({
     paddingRight: spacing.xs,
     paddingVertical: spacing.xs,
   },
-  sheetTitle: {flex: 1},
+  sheetTitle: {flex: 1, marginVertical: spacing.sm},
   sheetBody: {flexShrink: 1},
   sheetAction: {paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.md},
   sheetContent: {

@@ -32,12 +32,18 @@ const KIND_OPTIONS = Object.values(LinkKind).map(kind => ({
 const LinkForm = ({texts, candidates, kind, writeLink, onKindChange}) => {
   const {closeScreen} = useScreenNavigation();
   const isLandscape = useIsPhoneLandscape();
+  const [isSearchFocused, setIsSearchFocused] = useState(false);
   const [selectedPointId, setSelectedPointId] = useState(null);
   const [errorMessage, setErrorMessage] = useState(null);
   const write = useWriteRequest(setErrorMessage);
   const selectedCandidate = candidates.find(
     ({point, errorCode}) => point.id === selectedPointId && !errorCode,
   );
+
+  // Where height is scarce, the bar appears only once it has a use.
+  const isBottomBarVisible =
+    Boolean(selectedCandidate || errorMessage) ||
+    !(isLandscape || isSearchFocused);
 
   const selectCandidate = useCallback(({point, errorCode}) => {
     Keyboard.dismiss();
@@ -73,7 +79,8 @@ const LinkForm = ({texts, candidates, kind, writeLink, onKindChange}) => {
           <PointPicker
             candidates={candidates}
             selectedPointId={selectedCandidate?.point.id}
-            onSelect={selectCandidate}>
+            onSelect={selectCandidate}
+            onSearchFocusChange={setIsSearchFocused}>
             <AppText variant="caption" color="textMuted" numberOfLines={2}>
               {texts.context}
             </AppText>
@@ -84,7 +91,7 @@ const LinkForm = ({texts, candidates, kind, writeLink, onKindChange}) => {
               onChange={changeKind}
             />
           </PointPicker>
-          {(!isLandscape || selectedCandidate || errorMessage) && (
+          {isBottomBarVisible && (
             <BottomBar>
               <ErrorNotice message={errorMessage} />
               <Button

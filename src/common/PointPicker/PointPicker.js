@@ -33,7 +33,13 @@ const useFilteredCandidates = (candidates, query) => {
 };
 
 /** A searchable list of `candidates`. `children` scroll above the search field. */
-const PointPicker = ({candidates, selectedPointId, onSelect, children}) => {
+const PointPicker = ({
+  candidates,
+  selectedPointId,
+  onSelect,
+  onSearchFocusChange,
+  children,
+}) => {
   const styles = useStyles();
   const [query, setQuery] = useState('');
   const filteredCandidates = useFilteredCandidates(candidates, query);
@@ -42,16 +48,25 @@ const PointPicker = ({candidates, selectedPointId, onSelect, children}) => {
   const searchOffsetRef = useRef(0);
   const [isSearchFocused, setIsSearchFocused] = useState(false);
 
+  const changeSearchFocus = isFocused => {
+    setIsSearchFocused(isFocused);
+    onSearchFocusChange?.(isFocused);
+  };
+
   // When the keyboard shrinks the list, the field and its results scroll up.
   const revealSearchField = () => {
     if (isSearchFocused) {
-      listRef.current.scrollToOffset({offset: searchOffsetRef.current});
+      listRef.current.scrollToOffset({
+        offset: searchOffsetRef.current,
+        animated: false,
+      });
     }
   };
 
   return (
     <List
       ref={listRef}
+      keyboardDismissMode="none"
       onLayout={revealSearchField}
       data={filteredCandidates}
       keyExtractor={getCandidateKey}
@@ -70,8 +85,8 @@ const PointPicker = ({candidates, selectedPointId, onSelect, children}) => {
             placeholder={strings.picker.searchPlaceholder}
             value={query}
             onChangeText={setQuery}
-            onFocus={() => setIsSearchFocused(true)}
-            onBlur={() => setIsSearchFocused(false)}
+            onFocus={() => changeSearchFocus(true)}
+            onBlur={() => changeSearchFocus(false)}
             onLayout={event => {
               searchOffsetRef.current = event.nativeEvent.layout.y;
             }}

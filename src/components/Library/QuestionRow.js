@@ -63,10 +63,10 @@ const QuestionRow = ({summary, today, getMenuItems, onOpen, onOpenMenu}) => {
           </AppText>
           <Details>
             <Chip text={balanceText} tone={getBalanceTone(summary)} />
-            {decision && <DecisionChip isDue={isDue} />}
             {forTotal + againstTotal > 0 && (
               <BalanceBar isThin balance={summary} style={styles.bar} />
             )}
+            {decision && <DecisionChip isDue={isDue} />}
           </Details>
           <Details style={styles.counts}>
             <IconText icon="file-tree-outline" text={pointsText} />

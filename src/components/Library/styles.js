@@ -13,7 +13,7 @@ export default createStylesHook(colors => ({
 
   row: {marginBottom: spacing.md, overflow: 'hidden', borderRadius: radii.card},
   pressedCard: {backgroundColor: colors.surfaceMuted},
-  bar: {flexGrow: 1, flexBasis: 48},
+  bar: {flexGrow: 1, flexBasis: 96},
   counts: {marginTop: spacing.xxs},
   date: {flexGrow: 1, alignItems: 'flex-end'},
 }));
